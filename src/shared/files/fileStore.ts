@@ -1,0 +1,110 @@
+import {v4 as createUuid} from 'uuid';
+import type {Database} from '@/shared/db/database';
+import {buildInsert} from '@/shared/db/statements';
+import {createRequiredContext} from '@/shared/lib/createRequiredContext';
+import type {FileSystem} from '@/shared/services/fileSystem';
+
+/**
+ * The log's files. Each has a unique name, never changes, is written before its row and is removed
+ * after it. Rows hold relative paths, because iOS moves the app's container on update.
+ *
+ * A file is removed only when the `unreferencedFiles` table lists it. Nothing scans the directory,
+ * so an unexpectedly empty database cannot cause a removal.
+ */
+export interface FileStore {
+  getAbsolutePath(storedPath: string): string;
+  /** The absolute path of the file's thumbnail, which is removed with it and is not backed up. */
+  getThumbnailPath(storedPath: string): string;
+  /** Returns a new relative path. Unless a row references it, the next launch removes the file. */
+  reservePath(extension: string): Promise<string>;
+  /** Removes a reserved file now. Does nothing if a row references it. */
+  discardReservedFile(storedPath: string): Promise<void>;
+  /** Removes the files whose rows have been deleted. */
+  removeReleasedFiles(): Promise<void>;
+  /** Returns a unique absolute path in the cache. The next launch removes it. */
+  createTemporaryPath(extension: string): string;
+}
+
+export const [FileStoreContext, useFileStore] =
+  createRequiredContext<FileStore>('FileStore');
+
+/** Bounds how long one removal pass holds the database lock. */
+const REMOVAL_BATCH_SIZE = 20;
+
+export async function openFileStore(
+  database: Database,
+  fileSystem: FileSystem,
+): Promise<FileStore> {
+  const fileDirectory = `${fileSystem.dataDirectory}/files`;
+  const thumbnailDirectory = `${fileSystem.dataDirectory}/thumbnails`;
+  const temporaryDirectory = `${fileSystem.cacheDirectory}/temporary`;
+
+  await fileSystem.removePath(temporaryDirectory);
+  await Promise.all(
+    [fileDirectory, thumbnailDirectory, temporaryDirectory].map(path =>
+      fileSystem.createDirectory(path),
+    ),
+  );
+  // A failure, such as a full disk, must not stop the log from opening. The next launch retries.
+  await database
+    .writeSilently([{sql: "UPDATE unreferencedFiles SET state = 'released'"}])
+    .catch(error => console.warn('Releasing pending files failed', error));
+
+  function getAbsolutePath(storedPath: string): string {
+    return `${fileDirectory}/${storedPath}`;
+  }
+
+  function getThumbnailPath(storedPath: string): string {
+    return `${thumbnailDirectory}/${storedPath}`;
+  }
+
+  async function removeReleasedBatch(): Promise<number> {
+    const rows = await database.query<{path: string}>(
+      `SELECT path FROM unreferencedFiles WHERE state = 'released' LIMIT ${REMOVAL_BATCH_SIZE}`,
+    );
+    for (const {path} of rows) {
+      await removeFile(path);
+    }
+    return rows.length;
+  }
+
+  async function removeFile(storedPath: string): Promise<void> {
+    await fileSystem.removePath(getAbsolutePath(storedPath));
+    await fileSystem.removePath(getThumbnailPath(storedPath));
+    await database.writeSilently([
+      {
+        sql: 'DELETE FROM unreferencedFiles WHERE path = ?',
+        params: [storedPath],
+      },
+    ]);
+  }
+
+  return {
+    getAbsolutePath,
+    getThumbnailPath,
+    async reservePath(extension) {
+      const path = `${createUuid()}.${extension}`;
+      await database.writeSilently([
+        buildInsert('unreferencedFiles', {path, state: 'pending'}),
+      ]);
+      return path;
+    },
+    async discardReservedFile(storedPath) {
+      const rows = await database.query(
+        'SELECT 1 FROM unreferencedFiles WHERE path = ?',
+        [storedPath],
+      );
+      if (rows.length > 0) {
+        await removeFile(storedPath);
+      }
+    },
+    async removeReleasedFiles() {
+      let removedCount: number;
+      do {
+        removedCount = await database.runExclusive(removeReleasedBatch);
+      } while (removedCount === REMOVAL_BATCH_SIZE);
+    },
+    createTemporaryPath: extension =>
+      `${temporaryDirectory}/${createUuid()}.${extension}`,
+  };
+}

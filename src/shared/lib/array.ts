@@ -1,0 +1,21 @@
+export function sumBy<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
+
+/** Keeps the first item of each key, in the original order. */
+export function dedupeBy<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+): Item[] {
+  const itemsByKey = new Map<string, Item>();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!itemsByKey.has(key)) {
+      itemsByKey.set(key, item);
+    }
+  }
+  return [...itemsByKey.values()];
+}

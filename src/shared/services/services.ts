@@ -1,0 +1,32 @@
+import type {ComponentType} from 'react';
+import {createRequiredContext} from '@/shared/lib/createRequiredContext';
+import type {Billing} from './billing';
+import type {Clipboard} from './clipboard';
+import type {Clock} from './clock';
+import type {DateTimePickerProps} from './dateTimePicker';
+import type {FilePicker} from './filePicker';
+import type {FileSystem} from './fileSystem';
+import type {KeyValueStore} from './keyValueStore';
+import type {Network} from './network';
+import type {Permissions} from './permissions';
+import type {ShareSheet} from './shareSheet';
+import type {SqlDriver} from './sqlDriver';
+
+/** Everything that the app needs from its platform. The entry point injects it. */
+export interface Services {
+  billing: Billing;
+  clipboard: Clipboard;
+  clock: Clock;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  filePicker: FilePicker;
+  fileSystem: FileSystem;
+  keyValueStore: KeyValueStore;
+  network: Network;
+  permissions: Permissions;
+  secretStore: KeyValueStore;
+  shareSheet: ShareSheet;
+  sqlDriver: SqlDriver;
+}
+
+export const [ServicesContext, useServices] =
+  createRequiredContext<Services>('Services');

@@ -1,0 +1,52 @@
+import type {LucideIcon} from 'lucide-react-native';
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import {Icon} from '@/components/ui/Icon';
+import {Pressable} from '@/components/ui/Pressable';
+import {Text} from '@/components/ui/Text';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: LucideIcon;
+  isDestructive?: boolean;
+  /** Must not be interactive if the row has `onPress`. */
+  trailing?: ReactNode;
+  onPress?(): void;
+}
+
+const ROW_CLASS_NAME = 'min-h-12 flex-row items-center gap-3';
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  isDestructive,
+  trailing,
+  onPress,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <Icon as={icon} color={isDestructive ? 'danger' : 'primary'} />}
+      <View className="flex-1">
+        <Text variant="item" color={isDestructive ? 'danger' : 'foreground'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </>
+  );
+
+  return onPress ? (
+    <Pressable className={ROW_CLASS_NAME} onPress={onPress}>
+      {content}
+    </Pressable>
+  ) : (
+    <View className={ROW_CLASS_NAME}>{content}</View>
+  );
+}

@@ -1,0 +1,106 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import {Portal} from '@gorhom/portal';
+import X from 'lucide-react-native/icons/x';
+import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
+import {BackHandler, Keyboard, Platform, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {IconButton} from '@/components/ui/IconButton';
+import {Text} from '@/components/ui/Text';
+import {HEADER_HEIGHT} from './ScreenHeader';
+
+const ANIMATION_CONFIG = {duration: 220};
+
+interface SheetProps {
+  title: string;
+  children: ReactNode;
+  /** Called when the user dismisses the sheet. The parent must then unmount it. */
+  onClose(): void;
+}
+
+/** A modal bottom sheet that is open while it is mounted. Its children render outside the screen's route. */
+export function Sheet({title, children, onClose}: SheetProps): ReactElement {
+  const sheetRef = useRef<BottomSheet>(null);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => Keyboard.dismiss(), []);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        sheetRef.current?.close();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        className="absolute inset-0">
+        <BottomSheet
+          ref={sheetRef}
+          // By default the sheet is one accessibility element, which hides its controls on iOS.
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          enablePanDownToClose
+          animationConfigs={ANIMATION_CONFIG}
+          topInset={insets.top + HEADER_HEIGHT}
+          backdropComponent={SheetBackdrop}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          onClose={onClose}>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              className="gap-3 px-4"
+              style={{paddingBottom: insets.bottom + 16}}>
+              <View className="-mb-2 -mr-3 flex-row items-center">
+                <Text role="heading" variant="title" className="flex-1">
+                  {title}
+                </Text>
+                <IconButton
+                  icon={X}
+                  label="Dismiss"
+                  color="muted"
+                  onPress={() => sheetRef.current?.close()}
+                />
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </Portal>
+  );
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
+  );
+}
+
+function SheetBackground({style}: BottomSheetBackgroundProps): ReactElement {
+  return <View className="rounded-t-3xl bg-surface" style={style} />;
+}
+
+function SheetHandle(): ReactElement {
+  return (
+    <View className="items-center pb-1 pt-2.5">
+      <View className="h-1 w-11 rounded-full bg-outline" />
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import {create} from 'zustand';
+
+interface ConfirmationOptions {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+interface ConfirmationRequest extends ConfirmationOptions {
+  respond(isConfirmed: boolean): void;
+}
+
+export const useConfirmationStore = create<{
+  request: ConfirmationRequest | null;
+}>(() => ({request: null}));
+
+/** Asks in a bottom sheet. Resolves to false if it is dismissed or replaced by another request. */
+export function requestConfirmation(
+  options: ConfirmationOptions,
+): Promise<boolean> {
+  useConfirmationStore.getState().request?.respond(false);
+  return new Promise(resolve => {
+    function respond(isConfirmed: boolean): void {
+      useConfirmationStore.setState({request: null});
+      resolve(isConfirmed);
+    }
+    useConfirmationStore.setState({request: {...options, respond}});
+  });
+}

@@ -1,0 +1,13 @@
+import type {LucideIcon} from 'lucide-react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type {Tone} from '@/components/ui/theme/tokens';
+
+export const TONE_ICONS: Record<Tone, LucideIcon> = {
+  neutral: Info,
+  info: Info,
+  success: CircleCheck,
+  warning: TriangleAlert,
+  danger: TriangleAlert,
+};
