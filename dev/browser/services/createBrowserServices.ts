@@ -1,0 +1,41 @@
+import initSqlJs from 'sql.js';
+import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import type {Services} from '@/shared/services/services';
+import type {ConditionsStore} from '../../fakes/conditions';
+import {createConditionServices} from '../../fakes/conditionServices';
+import {BrowserDateTimePicker} from './BrowserDateTimePicker';
+import {createBrowserFilePicker} from './browserFilePicker';
+import {createBrowserFileSystem} from './browserFileSystem';
+import {createBrowserKeyValueStore} from './browserKeyValueStore';
+import {createBrowserSqlDriver} from './browserSqlDriver';
+import {downloadBlob, downloadFile} from './downloadFile';
+
+/** Each `phoneName` has its own storage. */
+export async function createBrowserServices(
+  phoneName: string,
+  conditions: ConditionsStore,
+): Promise<Services> {
+  const [sqlJs, fileSystem] = await Promise.all([
+    initSqlJs({locateFile: () => sqlWasmUrl}),
+    createBrowserFileSystem(phoneName, conditions),
+  ]);
+
+  return {
+    ...createConditionServices(conditions),
+    clipboard: {
+      readText: () => navigator.clipboard.readText(),
+      writeText: text => navigator.clipboard.writeText(text),
+    },
+    DateTimePicker: BrowserDateTimePicker,
+    filePicker: createBrowserFilePicker(fileSystem),
+    fileSystem,
+    keyValueStore: createBrowserKeyValueStore(`platebook-${phoneName}:`),
+    secretStore: createBrowserKeyValueStore(`platebook-${phoneName}-secrets:`),
+    shareSheet: {
+      shareFile: async (path, mimeType) =>
+        downloadFile(fileSystem, path, mimeType),
+      shareText: async text => downloadBlob(new Blob([text]), 'message.txt'),
+    },
+    sqlDriver: createBrowserSqlDriver(sqlJs, phoneName, conditions),
+  };
+}

@@ -1,0 +1,69 @@
+import type {SqlJsStatic} from 'sql.js';
+import type {KeyValueStore} from '@/shared/services/keyValueStore';
+import type {Services} from '@/shared/services/services';
+import {
+  type Conditions,
+  type ConditionsStore,
+  createConditionsStore,
+} from '../fakes/conditions';
+import {createConditionServices} from '../fakes/conditionServices';
+import {createNodeFileSystem} from './nodeFileSystem';
+import {createNodeSqlDriver, type NodeSqlDriver} from './nodeSqlDriver';
+
+export interface NodeDeviceOptions {
+  rootDirectory: string;
+  conditions?: Partial<Conditions>;
+  loadSqlJs?: () => Promise<SqlJsStatic>;
+}
+
+/** A simulated phone for Jest tests and benchmarks. */
+export interface NodeDevice {
+  conditions: ConditionsStore;
+  services: Services & {sqlDriver: NodeSqlDriver};
+}
+
+/** Services that need a user behave as if that user cancelled. A test overrides those it exercises. */
+export function createNodeDevice(options: NodeDeviceOptions): NodeDevice {
+  const conditions = createConditionsStore(options.conditions);
+  let clipboardText = '';
+
+  return {
+    conditions,
+    services: {
+      ...createConditionServices(conditions),
+      clipboard: {
+        readText: async () => clipboardText,
+        async writeText(text) {
+          clipboardText = text;
+        },
+      },
+      DateTimePicker: () => null,
+      filePicker: {
+        pickImages: async () => [],
+        pickDocument: async () => null,
+        saveDocument: async () => false,
+      },
+      fileSystem: createNodeFileSystem(options.rootDirectory, conditions),
+      keyValueStore: createMemoryKeyValueStore(),
+      secretStore: createMemoryKeyValueStore(),
+      shareSheet: {
+        shareFile: async () => undefined,
+        shareText: async () => undefined,
+      },
+      sqlDriver: createNodeSqlDriver(conditions, options.loadSqlJs),
+    },
+  };
+}
+
+function createMemoryKeyValueStore(): KeyValueStore {
+  const values = new Map<string, string>();
+  return {
+    getItem: async key => values.get(key) ?? null,
+    async setItem(key, value) {
+      values.set(key, value);
+    },
+    async removeItem(key) {
+      values.delete(key);
+    },
+  };
+}

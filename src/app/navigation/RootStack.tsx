@@ -1,0 +1,33 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import {JobFormScreen} from '@/features/job-form/ui/JobFormScreen';
+import {LegEditorScreen} from '@/features/leg-editor/ui/LegEditorScreen';
+import {LocationEditorScreen} from '@/features/saved-locations/ui/LocationEditorScreen';
+import {LocationPickerScreen} from '@/features/saved-locations/ui/LocationPickerScreen';
+import {UpgradeScreen} from '@/features/upgrade/ui/UpgradeScreen';
+import {JobDetailScreen} from '../screens/JobDetailScreen';
+import type {StackRoutes} from './routes';
+import {TabNavigator} from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** With Metro's inline requires, `getComponent` defers loading a screen until it first opens. */
+export function RootStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+      <Stack.Screen name="JobDetail" getComponent={() => JobDetailScreen} />
+      <Stack.Screen name="JobForm" getComponent={() => JobFormScreen} />
+      <Stack.Screen name="LegEditor" getComponent={() => LegEditorScreen} />
+      <Stack.Screen
+        name="LocationEditor"
+        getComponent={() => LocationEditorScreen}
+      />
+      <Stack.Screen
+        name="LocationPicker"
+        getComponent={() => LocationPickerScreen}
+      />
+      <Stack.Screen name="Upgrade" getComponent={() => UpgradeScreen} />
+    </Stack.Navigator>
+  );
+}

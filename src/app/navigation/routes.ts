@@ -1,0 +1,28 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {Address} from '@/entities/address/model/address';
+import type {SavedLocation} from '@/entities/address/model/savedLocation';
+import type {Stop} from '@/entities/job/model/job';
+import type {Leg} from '@/entities/leg/model/leg';
+import type {JobFormSource} from '@/features/job-form/model/jobFormSource';
+import type {UpgradeReason} from '@/features/upgrade/ui/UpgradeScreen';
+
+export type TabRoutes = {
+  Jobs: {createdJobId: string} | undefined;
+  SavedLocations: undefined;
+  Settings: undefined;
+};
+
+/** Params are plain values. A screen returns a result with `popTo(name, result, {merge: true})`. */
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  JobDetail: {jobId: string};
+  JobForm: {
+    source?: JobFormSource;
+    pickedAddress?: {stop: Stop; address: Address};
+  };
+  LegEditor: {jobId: string; leg?: Leg};
+  /** `address` prefills a new location. With `stop`, saving returns the location to the job form. */
+  LocationEditor: {location?: SavedLocation; address?: Address; stop?: Stop};
+  LocationPicker: {stop: Stop};
+  Upgrade: {reason?: UpgradeReason};
+};

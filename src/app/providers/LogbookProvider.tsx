@@ -1,0 +1,42 @@
+import type {ReactElement, ReactNode} from 'react';
+import {useStore} from 'zustand';
+import {TextScaleContext} from '@/components/ui/theme/ThemeProvider';
+import {
+  SettingsStoreContext,
+  TEXT_SCALES,
+} from '@/entities/settings/model/settings';
+import {EntitlementStoreContext} from '@/entities/subscription/model/useIsPro';
+import {FileStoreContext} from '@/shared/files/fileStore';
+import type {Logbook} from '../startup/openLogbook';
+import {useMaintenance} from '../startup/useMaintenance';
+import {DatabaseProvider} from './DatabaseProvider';
+
+interface LogbookProviderProps {
+  logbook: Logbook;
+  children: ReactNode;
+}
+
+export function LogbookProvider({
+  logbook,
+  children,
+}: LogbookProviderProps): ReactElement {
+  const textSize = useStore(
+    logbook.settingsStore,
+    settings => settings.textSize,
+  );
+  useMaintenance(logbook);
+
+  return (
+    <DatabaseProvider database={logbook.database}>
+      <FileStoreContext value={logbook.fileStore}>
+        <SettingsStoreContext value={logbook.settingsStore}>
+          <EntitlementStoreContext value={logbook.entitlementStore}>
+            <TextScaleContext value={TEXT_SCALES[textSize]}>
+              {children}
+            </TextScaleContext>
+          </EntitlementStoreContext>
+        </SettingsStoreContext>
+      </FileStoreContext>
+    </DatabaseProvider>
+  );
+}

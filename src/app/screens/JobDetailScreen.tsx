@@ -1,0 +1,57 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import type {ReactElement} from 'react';
+import {IconButton} from '@/components/ui/IconButton';
+import {useJob} from '@/entities/job/model/useJob';
+import {JobDetailsCard} from '@/entities/job/ui/JobDetailsCard';
+import {JobRouteCard} from '@/entities/job/ui/JobRouteCard';
+import {NextStatusButton} from '@/features/job-status/ui/NextStatusButton';
+import {LegsSection} from '@/features/leg-list/ui/LegsSection';
+import type {ScreenProps} from '@/shared/lib/navigation';
+import {QueryView} from '@/shared/ui/QueryView';
+import {Screen} from '@/shared/ui/Screen';
+import {ScrollBody} from '@/shared/ui/ScrollBody';
+import {JobMenu} from './JobMenu';
+import {JobVehicleCard} from './JobVehicleCard';
+
+export function JobDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'JobDetail'>): ReactElement {
+  const jobQuery = useJob(route.params.jobId);
+  const job = jobQuery.data;
+
+  if (!job) {
+    return (
+      <Screen title="Job" dismissButton="back">
+        <QueryView query={jobQuery}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
+
+  const openEditor = (): void =>
+    navigation.navigate('JobForm', {source: {type: 'edit', job}});
+
+  return (
+    <Screen
+      title={job.jobNumber}
+      dismissButton="back"
+      headerActions={
+        <>
+          <IconButton
+            icon={Pencil}
+            label="Edit job"
+            color="on-header"
+            onPress={openEditor}
+          />
+          <JobMenu job={job} />
+        </>
+      }>
+      <ScrollBody footer={<NextStatusButton job={job} />}>
+        <JobVehicleCard job={job} />
+        <JobRouteCard job={job} onAddAddress={openEditor} />
+        <LegsSection jobId={job.id} />
+        <JobDetailsCard job={job} />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Card} from '@/components/ui/Card';
+import {Text} from '@/components/ui/Text';
+import {getCheckReferenceDate, type Job} from '@/entities/job/model/job';
+import {StatusBadge} from '@/entities/job/ui/StatusBadge';
+import {describeVehicle} from '@/entities/vehicle/model/vehicle';
+import {CheckSummary} from '@/entities/vehicle/ui/CheckSummary';
+import {Plate} from '@/entities/vehicle/ui/Plate';
+import {StatusTimeline} from '@/features/job-status/ui/StatusTimeline';
+import {useToday} from '@/shared/lib/useNow';
+
+export function JobVehicleCard({job}: {job: Job}): ReactElement {
+  const today = useToday();
+  const description = describeVehicle(job);
+
+  return (
+    <Card role="group" aria-label="Vehicle" className="gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Plate vehicle={job} size="large" />
+        <StatusBadge status={job.status} />
+      </View>
+      {description !== '' && <Text>{description}</Text>}
+      {job.vehicleCheck && (
+        <CheckSummary
+          check={job.vehicleCheck}
+          referenceDate={getCheckReferenceDate(job, today)}
+        />
+      )}
+      <StatusTimeline job={job} />
+    </Card>
+  );
+}

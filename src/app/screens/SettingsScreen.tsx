@@ -1,0 +1,18 @@
+import type {ReactElement} from 'react';
+import {DriverSection} from '@/features/preferences/ui/DriverSection';
+import {PreferencesSection} from '@/features/preferences/ui/PreferencesSection';
+import {SubscriptionSection} from '@/features/upgrade/ui/SubscriptionSection';
+import {Screen} from '@/shared/ui/Screen';
+import {ScrollBody} from '@/shared/ui/ScrollBody';
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <Screen title="Settings">
+      <ScrollBody>
+        <DriverSection />
+        <PreferencesSection />
+        <SubscriptionSection />
+      </ScrollBody>
+    </Screen>
+  );
+}

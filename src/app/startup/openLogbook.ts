@@ -1,0 +1,35 @@
+import {
+  loadSettingsStore,
+  type SettingsStore,
+} from '@/entities/settings/model/settings';
+import {
+  type EntitlementStore,
+  loadEntitlementStore,
+} from '@/entities/subscription/model/entitlement';
+import {type Database, openDatabase} from '@/shared/db/database';
+import {type FileStore, openFileStore} from '@/shared/files/fileStore';
+import type {Services} from '@/shared/services/services';
+import {getDatabaseName} from './databaseName';
+
+/** The driver's stored data, opened once per process. */
+export interface Logbook {
+  database: Database;
+  fileStore: FileStore;
+  settingsStore: SettingsStore;
+  entitlementStore: EntitlementStore;
+}
+
+export async function openLogbook({
+  sqlDriver,
+  fileSystem,
+  keyValueStore,
+}: Services): Promise<Logbook> {
+  const [databaseName, settingsStore, entitlementStore] = await Promise.all([
+    getDatabaseName(keyValueStore),
+    loadSettingsStore(keyValueStore),
+    loadEntitlementStore(keyValueStore),
+  ]);
+  const database = await openDatabase(sqlDriver, databaseName);
+  const fileStore = await openFileStore(database, fileSystem);
+  return {database, fileStore, settingsStore, entitlementStore};
+}

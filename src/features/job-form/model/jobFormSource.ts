@@ -1,0 +1,43 @@
+import {v4 as createUuid} from 'uuid';
+import type {Job} from '@/entities/job/model/job';
+import {
+  getDuplicateJobValues,
+  getEditJobValues,
+  getNewJobValues,
+} from './jobFormValues';
+import type {JobFormSnapshot} from './unsavedForm';
+
+/** Where the form's initial values come from. */
+export type JobFormSource =
+  | {type: 'new'}
+  | {type: 'duplicate'; job: Job}
+  | {type: 'edit'; job: Job}
+  | {type: 'unsaved'; snapshot: JobFormSnapshot};
+
+export function createInitialSnapshot(
+  source: JobFormSource,
+  lastJob: Job | undefined,
+): JobFormSnapshot {
+  switch (source.type) {
+    case 'new':
+      return {
+        mode: 'create',
+        jobId: createUuid(),
+        values: getNewJobValues(lastJob),
+      };
+    case 'duplicate':
+      return {
+        mode: 'create',
+        jobId: createUuid(),
+        values: getDuplicateJobValues(source.job),
+      };
+    case 'edit':
+      return {
+        mode: 'edit',
+        jobId: source.job.id,
+        values: getEditJobValues(source.job),
+      };
+    case 'unsaved':
+      return source.snapshot;
+  }
+}

@@ -1,0 +1,56 @@
+import {type ReactElement, useState} from 'react';
+import {Button} from '@/components/ui/Button';
+import {DiscardGuard} from '@/shared/ui/form/DiscardGuard';
+import {ScrollBody} from '@/shared/ui/ScrollBody';
+import {
+  createInitialSnapshot,
+  type JobFormSource,
+} from '../model/jobFormSource';
+import type {RecentValues} from '../model/recentValues';
+import {useJobEditor} from '../model/useJobEditor';
+import {AddressSection} from './AddressSection';
+import {DetailsSection} from './DetailsSection';
+import {IdentifiersCard} from './IdentifiersCard';
+import {VehicleSection} from './VehicleSection';
+
+interface JobFormBodyProps {
+  source: JobFormSource;
+  recentValues: RecentValues;
+}
+
+export function JobFormBody({
+  source,
+  recentValues,
+}: JobFormBodyProps): ReactElement {
+  const [initialSnapshot] = useState(() =>
+    createInitialSnapshot(source, recentValues.lastJob),
+  );
+  const {editor, save, discard} = useJobEditor(initialSnapshot);
+  const {form} = editor;
+
+  return (
+    <ScrollBody
+      footer={
+        <Button
+          label="Save"
+          className="flex-1"
+          isBusy={save.isRunning}
+          onPress={save.run}
+        />
+      }>
+      <IdentifiersCard form={form} />
+      <AddressSection form={form} stop="pickup" recentValues={recentValues} />
+      <AddressSection form={form} stop="dropoff" recentValues={recentValues} />
+      <DetailsSection
+        form={form}
+        coordinatorNames={recentValues.coordinatorNames}
+      />
+      <VehicleSection form={form} />
+      <DiscardGuard
+        editor={editor}
+        isInitiallyDirty={source.type === 'unsaved'}
+        onDiscard={discard}
+      />
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,28 @@
+import type {ReactElement} from 'react';
+import {useDatabaseQuery} from '@/shared/db/useDatabaseQuery';
+import type {ScreenProps} from '@/shared/lib/navigation';
+import {QueryView} from '@/shared/ui/QueryView';
+import {Screen} from '@/shared/ui/Screen';
+import {loadRecentValues} from '../model/recentValues';
+import {JobFormBody} from './JobFormBody';
+
+export function JobFormScreen({route}: ScreenProps<'JobForm'>): ReactElement {
+  const {source = {type: 'new'}} = route.params;
+  const recentValuesQuery = useDatabaseQuery(
+    ['recentValues'],
+    loadRecentValues,
+  );
+  const isEditing =
+    source.type === 'edit' ||
+    (source.type === 'unsaved' && source.snapshot.mode === 'edit');
+
+  return (
+    <Screen title={isEditing ? 'Edit Job' : 'New Job'} dismissButton="close">
+      <QueryView query={recentValuesQuery}>
+        {recentValues => (
+          <JobFormBody source={source} recentValues={recentValues} />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Pressable} from '@/components/ui/Pressable';
+import {Text} from '@/components/ui/Text';
+import {useScaledSize} from '@/components/ui/theme/useScaledSize';
+import type {Job} from '@/entities/job/model/job';
+import {updateJob} from '@/entities/job/model/jobRepository';
+import {
+  STATUS_TIME_LABELS,
+  type TimedStatus,
+} from '@/entities/job/model/status';
+import {useDatabase} from '@/shared/db/useDatabaseQuery';
+import {formatShortDateTime} from '@/shared/lib/londonTime';
+import {useToday} from '@/shared/lib/useNow';
+import {useServices} from '@/shared/services/services';
+import {TimestampSheet} from '@/shared/ui/TimestampSheet';
+import {useDisclosure} from '@/shared/ui/useDisclosure';
+import {correctStatusTime} from '../model/correctStatusTime';
+
+const MIN_STEP_WIDTH = 72;
+
+interface TimelineStepProps {
+  job: Job;
+  status: TimedStatus;
+}
+
+/** One status with its time. Tapping a completed step corrects the time. */
+export function TimelineStep({job, status}: TimelineStepProps): ReactElement {
+  const database = useDatabase();
+  const {clock} = useServices();
+  const today = useToday();
+  const flexBasis = useScaledSize(MIN_STEP_WIDTH);
+  const sheet = useDisclosure();
+  const label = STATUS_TIME_LABELS[status];
+  const time = job.statusTimes[status];
+
+  function saveCorrection(timestamp: number): Promise<Job> {
+    const now = clock.now();
+    return updateJob(database, job.id, now, ({statusTimes}) => ({
+      statusTimes: correctStatusTime(statusTimes, {status, timestamp, now}),
+    }));
+  }
+
+  if (!time) {
+    return (
+      <View className="grow" style={{flexBasis}}>
+        <View className="mb-1.5 h-1.5 rounded-full bg-neutral-tint" />
+        <Text variant="label" color="muted">
+          {label}
+        </Text>
+      </View>
+    );
+  }
+  const timeText = formatShortDateTime(time.at, today);
+
+  return (
+    <View className="grow" style={{flexBasis}}>
+      <Pressable
+        aria-label={`${label} ${timeText}. Correct this time`}
+        className="min-h-12"
+        onPress={sheet.open}>
+        <View
+          className={`mb-1.5 h-1.5 rounded-full ${status === 'cancelled' ? 'bg-muted' : 'bg-success-solid'}`}
+        />
+        <Text variant="label">{label}</Text>
+        <Text variant="caption" color="primary">
+          {timeText}
+        </Text>
+        {time.isCorrected && (
+          <Text variant="caption" color="muted">
+            Corrected
+          </Text>
+        )}
+      </Pressable>
+      {sheet.isOpen && (
+        <TimestampSheet
+          title={`${label} time`}
+          timestamp={time.at}
+          onSave={saveCorrection}
+          onClose={sheet.close}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import {useNavigation, useRoute} from '@react-navigation/native';
+import type {LegDetails} from '@/entities/leg/model/leg';
+import {
+  appendLeg,
+  deleteLeg,
+  updateLeg,
+} from '@/entities/leg/model/legRepository';
+import {useSetting} from '@/entities/settings/model/settings';
+import {useDatabase} from '@/shared/db/useDatabaseQuery';
+import type {ScreenProps} from '@/shared/lib/navigation';
+import {requestConfirmation} from '@/shared/ui/confirmation';
+import {type EditorForm, useEditorForm} from '@/shared/ui/form/useEditorForm';
+import {type Action, useAction} from '@/shared/ui/useAction';
+import {
+  createLegFormSchema,
+  getLegFormValues,
+  type LegFormValues,
+  parseLegForm,
+} from './legForm';
+
+interface LegEditor {
+  editor: EditorForm<LegFormValues>;
+  save: Action;
+  remove: Action<[legId: string]>;
+}
+
+export function useLegEditor(initialDetails: LegDetails): LegEditor {
+  const navigation = useNavigation();
+  const {jobId, leg} = useRoute<ScreenProps<'LegEditor'>['route']>().params;
+  const database = useDatabase();
+  const distanceUnit = useSetting('distanceUnit');
+  const editor = useEditorForm(
+    createLegFormSchema(distanceUnit),
+    getLegFormValues(initialDetails, distanceUnit),
+  );
+
+  function closeEditor(): void {
+    editor.isFinishedRef.current = true;
+    navigation.goBack();
+  }
+
+  async function saveLeg(values: LegFormValues): Promise<void> {
+    const details = parseLegForm(values, distanceUnit);
+    await (leg
+      ? updateLeg(database, leg.id, details)
+      : appendLeg(database, jobId, details));
+    closeEditor();
+  }
+
+  async function removeLeg(legId: string): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this leg?',
+      message: leg?.receiptPath
+        ? 'Its receipt will be deleted with it.'
+        : 'This cannot be undone.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteLeg(database, legId);
+      closeEditor();
+    }
+  }
+
+  return {
+    editor,
+    save: useAction(() => editor.submit(saveLeg), 'The leg was not saved.'),
+    remove: useAction(removeLeg, 'The leg was not deleted.'),
+  };
+}

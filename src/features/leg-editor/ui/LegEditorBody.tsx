@@ -1,0 +1,122 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type {ReactElement} from 'react';
+import {Controller} from 'react-hook-form';
+import {Button} from '@/components/ui/Button';
+import {Card} from '@/components/ui/Card';
+import {LEG_MODE_LABELS, type LegDetails} from '@/entities/leg/model/leg';
+import {LEG_MODE_ICONS} from '@/entities/leg/ui/legModeIcons';
+import {useSetting} from '@/entities/settings/model/settings';
+import {ChoiceField} from '@/shared/ui/form/ChoiceField';
+import {DateTimeField} from '@/shared/ui/form/DateTimeField';
+import {DiscardGuard} from '@/shared/ui/form/DiscardGuard';
+import {FieldRow} from '@/shared/ui/form/FieldRow';
+import {MoneyField} from '@/shared/ui/form/MoneyField';
+import {TextField} from '@/shared/ui/form/TextField';
+import {ScrollBody} from '@/shared/ui/ScrollBody';
+import {useLegEditor} from '../model/useLegEditor';
+
+interface LegEditorBodyProps {
+  initialDetails: LegDetails;
+  /** Undefined for a new leg. */
+  legId?: string;
+}
+
+export function LegEditorBody({
+  initialDetails,
+  legId,
+}: LegEditorBodyProps): ReactElement {
+  const {editor, save, remove} = useLegEditor(initialDetails);
+  const {form} = editor;
+  const distanceLabel =
+    useSetting('distanceUnit') === 'mi' ? 'Distance (miles)' : 'Distance (km)';
+
+  return (
+    <ScrollBody
+      footer={
+        <Button
+          label="Save"
+          className="flex-1"
+          isBusy={save.isRunning}
+          onPress={save.run}
+        />
+      }>
+      <Card className="gap-3">
+        <Controller
+          control={form.control}
+          name="mode"
+          render={({field}) => (
+            <ChoiceField
+              label="Mode"
+              optionLabels={LEG_MODE_LABELS}
+              optionIcons={LEG_MODE_ICONS}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <FieldRow>
+          <TextField
+            form={form}
+            name="fromText"
+            nextName="toText"
+            label="From"
+            keyboard="name"
+          />
+          <TextField
+            form={form}
+            name="toText"
+            nextName="cost"
+            label="To"
+            keyboard="name"
+          />
+        </FieldRow>
+        <FieldRow>
+          <MoneyField
+            form={form}
+            name="cost"
+            nextName="distance"
+            label="Cost"
+            placeholder="0.00"
+          />
+          <TextField
+            form={form}
+            name="distance"
+            nextName="notes"
+            label={distanceLabel}
+            keyboard="decimal"
+          />
+        </FieldRow>
+      </Card>
+      <Card className="gap-3">
+        <Controller
+          control={form.control}
+          name="date"
+          render={({field}) => (
+            <DateTimeField
+              mode="date"
+              label="Date"
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <TextField
+          form={form}
+          name="notes"
+          label="Notes"
+          keyboard="sentence"
+          multiline
+        />
+      </Card>
+      {legId !== undefined && (
+        <Button
+          variant="dangerLink"
+          icon={Trash}
+          label="Delete leg"
+          onPress={() => remove.run(legId)}
+        />
+      )}
+      <DiscardGuard editor={editor} />
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,25 @@
+import {useEntitlementStore} from '@/entities/subscription/model/useIsPro';
+import {useServices} from '@/shared/services/services';
+import {showToast} from '@/shared/ui/toast';
+import {type Action, useAction} from '@/shared/ui/useAction';
+
+export function useRestorePurchases(): Action {
+  const {billing, clock} = useServices();
+  const entitlementStore = useEntitlementStore();
+
+  return useAction(async () => {
+    const entitlement = await billing.restore();
+    await entitlementStore.updateState({
+      ...entitlement,
+      checkedAt: clock.now(),
+    });
+    showToast(
+      entitlement.isPro
+        ? {message: 'Platebook Pro restored'}
+        : {
+            tone: 'info',
+            message: 'No subscription was found for this store account.',
+          },
+    );
+  }, 'The store could not be reached.');
+}

@@ -1,0 +1,100 @@
+import {useNavigation} from '@react-navigation/native';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type {ReactElement} from 'react';
+import {Linking, Platform} from 'react-native';
+import {useStore} from 'zustand';
+import {Badge} from '@/components/ui/Badge';
+import {Button} from '@/components/ui/Button';
+import {Spinner} from '@/components/ui/Spinner';
+import {Text} from '@/components/ui/Text';
+import {
+  formatMonthlyUsage,
+  useMonthlyJobCount,
+} from '@/entities/job/model/useMonthlyJobCount';
+import {
+  useEntitlementStore,
+  useIsPro,
+} from '@/entities/subscription/model/useIsPro';
+import {getLondonDate} from '@/shared/lib/londonTime';
+import {formatDate} from '@/shared/lib/plainDate';
+import {PRODUCT_IDS} from '@/shared/services/billing';
+import {ListRow} from '@/shared/ui/ListRow';
+import {Section} from '@/shared/ui/Section';
+import {useAction} from '@/shared/ui/useAction';
+import {ValueRow} from '@/shared/ui/ValueRow';
+import {PLANS} from '../model/plans';
+import {useRestorePurchases} from '../model/useRestorePurchases';
+
+const MANAGE_SUBSCRIPTION_URL =
+  Platform.OS === 'ios'
+    ? 'https://apps.apple.com/account/subscriptions'
+    : 'https://play.google.com/store/account/subscriptions';
+
+export function SubscriptionSection(): ReactElement {
+  const isPro = useIsPro();
+  const restore = useRestorePurchases();
+
+  return (
+    <Section
+      title="Subscription"
+      accessory={
+        <Badge
+          label={isPro ? 'Pro' : 'Free'}
+          tone={isPro ? 'success' : 'neutral'}
+        />
+      }>
+      {isPro ? <ProStatus /> : <FreeStatus />}
+      <ListRow
+        icon={RefreshCw}
+        title="Restore purchases"
+        trailing={restore.isRunning && <Spinner />}
+        onPress={restore.run}
+      />
+    </Section>
+  );
+}
+
+function FreeStatus(): ReactElement {
+  const navigation = useNavigation();
+  const jobCount = useMonthlyJobCount();
+  return (
+    <>
+      {jobCount !== undefined && (
+        <Text color="muted">{formatMonthlyUsage(jobCount)}</Text>
+      )}
+      <Button
+        label="Upgrade to Pro"
+        onPress={() => navigation.navigate('Upgrade', {})}
+      />
+    </>
+  );
+}
+
+function ProStatus(): ReactElement {
+  const {productId, expiresAt} = useStore(useEntitlementStore());
+  const manage = useAction(
+    () => Linking.openURL(MANAGE_SUBSCRIPTION_URL),
+    'The store did not open.',
+  );
+  const knownProductId = PRODUCT_IDS.find(id => id === productId);
+
+  return (
+    <>
+      {knownProductId && (
+        <ValueRow label="Plan" value={PLANS[knownProductId].name} />
+      )}
+      {expiresAt !== null && (
+        <ValueRow
+          label="Paid until"
+          value={formatDate(getLondonDate(expiresAt))}
+        />
+      )}
+      <ListRow
+        icon={ExternalLink}
+        title="Manage subscription"
+        onPress={manage.run}
+      />
+    </>
+  );
+}
