@@ -1,0 +1,16 @@
+// uuid reads the global that this polyfill defines, so it is imported first.
+import 'react-native-get-random-values';
+import './global.css';
+import {AppRegistry} from 'react-native';
+import {App} from '@/app/App';
+import {createAppRuntime} from '@/app/startup/appRuntime';
+import {createDeviceServices} from '@/device/createDeviceServices';
+import {name as appName} from './app.json';
+
+const runtime = createAppRuntime(createDeviceServices());
+
+function Root() {
+  return <App runtime={runtime} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

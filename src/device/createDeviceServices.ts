@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type {Services} from '@/shared/services/services';
+import {deviceBilling} from './deviceBilling';
+import {deviceClipboard} from './deviceClipboard';
+import {DeviceDateTimePicker} from './DeviceDateTimePicker';
+import {deviceFilePicker} from './deviceFilePicker';
+import {deviceFileSystem} from './deviceFileSystem';
+import {createDeviceNetwork} from './deviceNetwork';
+import {devicePermissions} from './devicePermissions';
+import {deviceSecretStore} from './deviceSecretStore';
+import {deviceShareSheet} from './deviceShareSheet';
+import {deviceSqlDriver} from './deviceSqlDriver';
+
+/**
+ * Every adapter module is evaluated at launch. Metro's inline requires defer a library until its
+ * first use only if the adapter imports it by name and does not use it at module level.
+ */
+export function createDeviceServices(): Services {
+  return {
+    billing: deviceBilling,
+    clipboard: deviceClipboard,
+    clock: {now: Date.now},
+    DateTimePicker: DeviceDateTimePicker,
+    filePicker: deviceFilePicker,
+    fileSystem: deviceFileSystem,
+    keyValueStore: AsyncStorage,
+    network: createDeviceNetwork(),
+    permissions: devicePermissions,
+    secretStore: deviceSecretStore,
+    shareSheet: deviceShareSheet,
+    sqlDriver: deviceSqlDriver,
+  };
+}
