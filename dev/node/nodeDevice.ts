@@ -8,6 +8,7 @@ import {
 } from '../fakes/conditions';
 import {createConditionServices} from '../fakes/conditionServices';
 import {createNodeFileSystem} from './nodeFileSystem';
+import {createNodeImageProcessor} from './nodeImageProcessor';
 import {createNodeSqlDriver, type NodeSqlDriver} from './nodeSqlDriver';
 
 export interface NodeDeviceOptions {
@@ -25,6 +26,7 @@ export interface NodeDevice {
 /** Services that need a user behave as if that user cancelled. A test overrides those it exercises. */
 export function createNodeDevice(options: NodeDeviceOptions): NodeDevice {
   const conditions = createConditionsStore(options.conditions);
+  const fileSystem = createNodeFileSystem(options.rootDirectory, conditions);
   let clipboardText = '';
 
   return {
@@ -43,7 +45,9 @@ export function createNodeDevice(options: NodeDeviceOptions): NodeDevice {
         pickDocument: async () => null,
         saveDocument: async () => false,
       },
-      fileSystem: createNodeFileSystem(options.rootDirectory, conditions),
+      fileSystem,
+      imageProcessor: createNodeImageProcessor(fileSystem),
+      ImageViewer: () => null,
       keyValueStore: createMemoryKeyValueStore(),
       secretStore: createMemoryKeyValueStore(),
       shareSheet: {

@@ -5,6 +5,8 @@ import {deviceClipboard} from './deviceClipboard';
 import {DeviceDateTimePicker} from './DeviceDateTimePicker';
 import {deviceFilePicker} from './deviceFilePicker';
 import {deviceFileSystem} from './deviceFileSystem';
+import {deviceImageProcessor} from './deviceImageProcessor';
+import {DeviceImageViewer} from './DeviceImageViewer';
 import {createDeviceNetwork} from './deviceNetwork';
 import {devicePermissions} from './devicePermissions';
 import {deviceSecretStore} from './deviceSecretStore';
@@ -23,6 +25,8 @@ export function createDeviceServices(): Services {
     DateTimePicker: DeviceDateTimePicker,
     filePicker: deviceFilePicker,
     fileSystem: deviceFileSystem,
+    imageProcessor: deviceImageProcessor,
+    ImageViewer: DeviceImageViewer,
     keyValueStore: AsyncStorage,
     network: createDeviceNetwork(),
     permissions: devicePermissions,

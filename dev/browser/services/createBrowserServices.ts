@@ -6,6 +6,8 @@ import {createConditionServices} from '../../fakes/conditionServices';
 import {BrowserDateTimePicker} from './BrowserDateTimePicker';
 import {createBrowserFilePicker} from './browserFilePicker';
 import {createBrowserFileSystem} from './browserFileSystem';
+import {createBrowserImageProcessor} from './browserImageProcessor';
+import {BrowserImageViewer} from './BrowserImageViewer';
 import {createBrowserKeyValueStore} from './browserKeyValueStore';
 import {createBrowserSqlDriver} from './browserSqlDriver';
 import {downloadBlob, downloadFile} from './downloadFile';
@@ -29,6 +31,8 @@ export async function createBrowserServices(
     DateTimePicker: BrowserDateTimePicker,
     filePicker: createBrowserFilePicker(fileSystem),
     fileSystem,
+    imageProcessor: createBrowserImageProcessor(fileSystem),
+    ImageViewer: BrowserImageViewer,
     keyValueStore: createBrowserKeyValueStore(`platebook-${phoneName}:`),
     secretStore: createBrowserKeyValueStore(`platebook-${phoneName}-secrets:`),
     shareSheet: {

@@ -6,6 +6,8 @@ import type {Clock} from './clock';
 import type {DateTimePickerProps} from './dateTimePicker';
 import type {FilePicker} from './filePicker';
 import type {FileSystem} from './fileSystem';
+import type {ImageProcessor} from './imageProcessor';
+import type {ImageViewerProps} from './imageViewer';
 import type {KeyValueStore} from './keyValueStore';
 import type {Network} from './network';
 import type {Permissions} from './permissions';
@@ -20,6 +22,8 @@ export interface Services {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   filePicker: FilePicker;
   fileSystem: FileSystem;
+  imageProcessor: ImageProcessor;
+  ImageViewer: ComponentType<ImageViewerProps>;
   keyValueStore: KeyValueStore;
   network: Network;
   permissions: Permissions;

@@ -1,0 +1,40 @@
+import {fitLongEdge} from '@/shared/images/imageSize';
+import {
+  type ImageProcessor,
+  throwUnreadableImage,
+} from '@/shared/services/imageProcessor';
+import type {BrowserFileSystem} from './browserFileSystem';
+
+export function createBrowserImageProcessor(
+  fileSystem: BrowserFileSystem,
+): ImageProcessor {
+  /** The browser applies the EXIF orientation. */
+  async function decodeFile(path: string): Promise<ImageBitmap> {
+    return createImageBitmap(fileSystem.readBlob(path));
+  }
+
+  return {
+    async convertToJpeg({sourcePath, targetPath, maxLongEdge, quality}) {
+      const bitmap = await decodeFile(sourcePath).catch(throwUnreadableImage);
+      const {width, height} = fitLongEdge(bitmap, maxLongEdge);
+      const canvas = new OffscreenCanvas(width, height);
+      const context = canvas.getContext('2d');
+      if (!context) {
+        throw new Error('OffscreenCanvas has no 2D context');
+      }
+      context.fillStyle = 'white';
+      context.fillRect(0, 0, width, height);
+      context.imageSmoothingQuality = 'medium';
+      context.drawImage(bitmap, 0, 0, width, height);
+      bitmap.close();
+      await fileSystem.writeBlob(
+        targetPath,
+        await canvas.convertToBlob({
+          type: 'image/jpeg',
+          quality: quality / 100,
+        }),
+      );
+      return {width, height};
+    },
+  };
+}
