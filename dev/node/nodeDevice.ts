@@ -7,6 +7,7 @@ import {
   createConditionsStore,
 } from '../fakes/conditions';
 import {createConditionServices} from '../fakes/conditionServices';
+import {webCryptography} from '../fakes/webCryptography';
 import {createNodeFileSystem} from './nodeFileSystem';
 import {createNodeImageProcessor} from './nodeImageProcessor';
 import {createNodeSqlDriver, type NodeSqlDriver} from './nodeSqlDriver';
@@ -39,6 +40,7 @@ export function createNodeDevice(options: NodeDeviceOptions): NodeDevice {
           clipboardText = text;
         },
       },
+      cryptography: webCryptography,
       DateTimePicker: () => null,
       filePicker: {
         pickImages: async () => [],

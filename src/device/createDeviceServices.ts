@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type {Services} from '@/shared/services/services';
 import {deviceBilling} from './deviceBilling';
 import {deviceClipboard} from './deviceClipboard';
+import {deviceCryptography} from './deviceCryptography';
 import {DeviceDateTimePicker} from './DeviceDateTimePicker';
 import {deviceFilePicker} from './deviceFilePicker';
 import {deviceFileSystem} from './deviceFileSystem';
@@ -22,6 +23,7 @@ export function createDeviceServices(): Services {
     billing: deviceBilling,
     clipboard: deviceClipboard,
     clock: {now: Date.now},
+    cryptography: deviceCryptography,
     DateTimePicker: DeviceDateTimePicker,
     filePicker: deviceFilePicker,
     fileSystem: deviceFileSystem,

@@ -3,6 +3,7 @@ import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import type {Services} from '@/shared/services/services';
 import type {ConditionsStore} from '../../fakes/conditions';
 import {createConditionServices} from '../../fakes/conditionServices';
+import {webCryptography} from '../../fakes/webCryptography';
 import {BrowserDateTimePicker} from './BrowserDateTimePicker';
 import {createBrowserFilePicker} from './browserFilePicker';
 import {createBrowserFileSystem} from './browserFileSystem';
@@ -28,6 +29,7 @@ export async function createBrowserServices(
       readText: () => navigator.clipboard.readText(),
       writeText: text => navigator.clipboard.writeText(text),
     },
+    cryptography: webCryptography,
     DateTimePicker: BrowserDateTimePicker,
     filePicker: createBrowserFilePicker(fileSystem),
     fileSystem,

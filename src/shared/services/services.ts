@@ -3,6 +3,7 @@ import {createRequiredContext} from '@/shared/lib/createRequiredContext';
 import type {Billing} from './billing';
 import type {Clipboard} from './clipboard';
 import type {Clock} from './clock';
+import type {Cryptography} from './cryptography';
 import type {DateTimePickerProps} from './dateTimePicker';
 import type {FilePicker} from './filePicker';
 import type {FileSystem} from './fileSystem';
@@ -19,6 +20,7 @@ export interface Services {
   billing: Billing;
   clipboard: Clipboard;
   clock: Clock;
+  cryptography: Cryptography;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   filePicker: FilePicker;
   fileSystem: FileSystem;

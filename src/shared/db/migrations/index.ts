@@ -1,7 +1,11 @@
 import {CREATE_LOG} from './001-createLog';
+import {TRACK_CHANGES} from './002-trackChanges';
 
 /**
  * Element N upgrades `PRAGMA user_version` from N to N + 1, one SQL statement per string.
  * Append only: a released migration never changes.
  */
-export const MIGRATIONS: readonly (readonly string[])[] = [CREATE_LOG];
+export const MIGRATIONS: readonly (readonly string[])[] = [
+  CREATE_LOG,
+  TRACK_CHANGES,
+];
