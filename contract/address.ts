@@ -8,3 +8,10 @@ export interface AddressSuggestion {
   town: string;
   postcode: string;
 }
+
+export function isValidAddressQuery(query: string): boolean {
+  return (
+    query.trim().length >= MIN_ADDRESS_QUERY_LENGTH &&
+    query.length <= MAX_ADDRESS_QUERY_LENGTH
+  );
+}

@@ -24,3 +24,6 @@ export interface VehicleRecord {
   /** When `motStatus` is `not_required`, the date on which the first test is due. */
   motExpiry: string | null;
 }
+
+/** The error `code` that tells an unknown registration apart from any other 404 response. */
+export const VEHICLE_NOT_FOUND_CODE = 'vehicle_not_found';

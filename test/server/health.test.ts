@@ -1,0 +1,25 @@
+import {fakeRegistryProvider} from '../fakes/fakeRegistry';
+import {startTestServer} from '../support/testServer';
+
+test('reports the configured providers', async () => {
+  const {app} = await startTestServer({
+    registryProviders: [fakeRegistryProvider],
+  });
+
+  const response = await app.inject('/health');
+
+  expect(response.json()).toMatchObject({
+    status: 'ok',
+    registryProviders: ['fake'],
+  });
+});
+
+test('responds with 503 once the database is gone', async () => {
+  const {app, database} = await startTestServer();
+  await app.inject('/health');
+  await database.drop();
+
+  const response = await app.inject('/health');
+
+  expect(response.statusCode).toBe(503);
+});
