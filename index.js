@@ -7,7 +7,9 @@ import {createAppRuntime} from '@/app/startup/appRuntime';
 import {createDeviceServices} from '@/device/createDeviceServices';
 import {name as appName} from './app.json';
 
-const runtime = createAppRuntime(createDeviceServices());
+// Babel inlines this variable when the bundle is built.
+const serverUrl = process.env.PLATEBOOK_SERVER_URL;
+const runtime = createAppRuntime(createDeviceServices(serverUrl));
 
 function Root() {
   return <App runtime={runtime} />;

@@ -3,7 +3,6 @@ const ESM_ONLY_PACKAGES = [
   'p-limit',
   'yocto-queue',
   'double-metaphone',
-  'node-pg-migrate',
 ];
 const REACT_NATIVE_PACKAGES = [
   '@?react-native[^/]*',

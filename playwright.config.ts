@@ -3,6 +3,8 @@ import {getChromiumLaunchOptions} from './dev/node/chromium';
 
 const port = process.env.E2E_PORT ?? '5273';
 const baseURL = `http://127.0.0.1:${port}`;
+const previewCommand =
+  'vite build --config dev/vite.config.mts --logLevel error && vite preview --config dev/vite.config.mts';
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -22,10 +24,11 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   webServer: {
-    command:
-      'vite build --config dev/vite.config.mts --logLevel error && vite preview --config dev/vite.config.mts',
+    command: `node --import tsx test/e2e/support/runWithDatabase.ts "${previewCommand}"`,
     url: baseURL,
-    env: {PORT: port},
+    // All tests call the server from one address.
+    env: {PORT: port, CALLER_LIMIT_FACTOR: '1000'},
+    gracefulShutdown: {signal: 'SIGTERM', timeout: 30_000},
     timeout: 300_000,
   },
 });

@@ -2,6 +2,7 @@ import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import tailwindcss from 'tailwindcss';
 import {defineConfig} from 'vite';
+import {createServerPlugin} from './vite/serverPlugin.mts';
 import {createWorkletsPlugin} from './vite/workletsPlugin.mts';
 
 const projectRoot = path.resolve(import.meta.dirname, '..');
@@ -32,7 +33,11 @@ export default defineConfig(({mode}) => {
   return {
     root: path.join(projectRoot, 'dev/browser'),
     cacheDir: path.join(projectRoot, '.cache/vite'),
-    plugins: [createWorkletsPlugin(), react({jsxImportSource: 'nativewind'})],
+    plugins: [
+      createServerPlugin(),
+      createWorkletsPlugin(),
+      react({jsxImportSource: 'nativewind'}),
+    ],
     define,
     resolve: {
       extensions,

@@ -1,6 +1,7 @@
 import type {SqlJsStatic} from 'sql.js';
 import type {KeyValueStore} from '@/shared/services/keyValueStore';
 import type {Services} from '@/shared/services/services';
+import {createMemoryBackend} from '../../test/fakes/memoryBackend';
 import {
   type Conditions,
   type ConditionsStore,
@@ -34,6 +35,7 @@ export function createNodeDevice(options: NodeDeviceOptions): NodeDevice {
     conditions,
     services: {
       ...createConditionServices(conditions),
+      backend: createMemoryBackend(conditions),
       clipboard: {
         readText: async () => clipboardText,
         async writeText(text) {

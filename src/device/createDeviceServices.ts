@@ -1,4 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {createHttpBackend} from '@/shared/api/httpBackend';
+import {createHttpClient} from '@/shared/api/httpClient';
 import type {Services} from '@/shared/services/services';
 import {deviceBilling} from './deviceBilling';
 import {deviceClipboard} from './deviceClipboard';
@@ -18,8 +20,12 @@ import {deviceSqlDriver} from './deviceSqlDriver';
  * Every adapter module is evaluated at launch. Metro's inline requires defer a library until its
  * first use only if the adapter imports it by name and does not use it at module level.
  */
-export function createDeviceServices(): Services {
+export function createDeviceServices(serverUrl: string | undefined): Services {
+  const network = createDeviceNetwork();
+  const httpClient = createHttpClient(serverUrl, network);
+
   return {
+    backend: createHttpBackend(httpClient),
     billing: deviceBilling,
     clipboard: deviceClipboard,
     clock: {now: Date.now},
@@ -30,7 +36,7 @@ export function createDeviceServices(): Services {
     imageProcessor: deviceImageProcessor,
     ImageViewer: DeviceImageViewer,
     keyValueStore: AsyncStorage,
-    network: createDeviceNetwork(),
+    network,
     permissions: devicePermissions,
     secretStore: deviceSecretStore,
     shareSheet: deviceShareSheet,

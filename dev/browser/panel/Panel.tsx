@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useStore} from 'zustand';
 import type {ConditionsStore} from '../../fakes/conditions';
+import {BackendControls} from './BackendControls';
 import {ClockControl} from './ClockControl';
 import {ConditionCheckbox, ConditionSelect} from './ConditionControls';
 import {SampleLogControls} from './SampleLogControls';
@@ -74,6 +75,7 @@ export function Panel({
           ]}
         />
       </fieldset>
+      <BackendControls conditions={conditions} />
       <SampleLogControls />
     </details>
   );

@@ -12,6 +12,7 @@ import {BrowserImageViewer} from './BrowserImageViewer';
 import {createBrowserKeyValueStore} from './browserKeyValueStore';
 import {createBrowserSqlDriver} from './browserSqlDriver';
 import {downloadBlob, downloadFile} from './downloadFile';
+import {createServerServices} from './serverServices';
 
 /** Each `phoneName` has its own storage. */
 export async function createBrowserServices(
@@ -25,6 +26,7 @@ export async function createBrowserServices(
 
   return {
     ...createConditionServices(conditions),
+    ...createServerServices(conditions),
     clipboard: {
       readText: () => navigator.clipboard.readText(),
       writeText: text => navigator.clipboard.writeText(text),

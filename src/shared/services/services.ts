@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
 import {createRequiredContext} from '@/shared/lib/createRequiredContext';
+import type {Backend} from './backend';
 import type {Billing} from './billing';
 import type {Clipboard} from './clipboard';
 import type {Clock} from './clock';
@@ -17,6 +18,7 @@ import type {SqlDriver} from './sqlDriver';
 
 /** Everything that the app needs from its platform. The entry point injects it. */
 export interface Services {
+  backend: Backend;
   billing: Billing;
   clipboard: Clipboard;
   clock: Clock;
