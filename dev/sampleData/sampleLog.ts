@@ -6,6 +6,7 @@ import type {Services} from '@/shared/services/services';
 import {createRandom} from './random';
 import {createSampleJob, createSampleLegs} from './sampleJob';
 import {SAMPLE_LOCATIONS} from './sampleLocations';
+import {createSamplePhotos} from './samplePhotos';
 
 /** Spreads 4,000 jobs over five years. */
 const DEFAULT_INTERVAL_MS = 11 * HOUR_MS;
@@ -15,6 +16,8 @@ export interface SampleLogOptions {
   seed?: number;
   /** The time between consecutive jobs. The last job is created now. */
   intervalMs?: number;
+  /** Drafts have no photos. */
+  photosPerJob?: number;
 }
 
 /** Sample jobs are numbered from J1001, oldest first. */
@@ -24,9 +27,14 @@ export function getSampleJobNumber(jobIndex: number): string {
 
 /** The three newest jobs are a draft, one in progress and one collected. The rest are delivered. */
 export async function insertSampleLog(
-  {database}: Logbook,
-  {clock}: Services,
-  {jobCount, seed = 1, intervalMs = DEFAULT_INTERVAL_MS}: SampleLogOptions,
+  {database, fileStore}: Logbook,
+  {clock, fileSystem, imageProcessor}: Services,
+  {
+    jobCount,
+    seed = 1,
+    intervalMs = DEFAULT_INTERVAL_MS,
+    photosPerJob = 0,
+  }: SampleLogOptions,
 ): Promise<void> {
   const random = createRandom(seed);
   const now = clock.now();
@@ -41,6 +49,11 @@ export async function insertSampleLog(
   const legs = jobs
     .filter(job => job.status === 'delivered')
     .flatMap(job => createSampleLegs(random, job));
+  const photos = await createSamplePhotos(
+    {fileStore, fileSystem, imageProcessor},
+    jobs.filter(job => job.status !== 'draft'),
+    photosPerJob,
+  );
 
   await database.write([
     ...SAMPLE_LOCATIONS.flatMap(location => [
@@ -49,5 +62,6 @@ export async function insertSampleLog(
     ]),
     ...jobs.map(job => buildInsert('jobs', serializeJob(job))),
     ...legs.map(leg => buildInsert('legs', leg)),
+    ...photos.map(photo => buildInsert('photos', photo)),
   ]);
 }

@@ -10,7 +10,10 @@ export function createBrowserImageProcessor(
 ): ImageProcessor {
   /** The browser applies the EXIF orientation. */
   async function decodeFile(path: string): Promise<ImageBitmap> {
-    return createImageBitmap(fileSystem.readBlob(path));
+    const blob = fileSystem.readBlob(path);
+    return createImageBitmap(
+      path.endsWith('.svg') ? await loadSvg(blob) : blob,
+    );
   }
 
   return {
@@ -37,4 +40,12 @@ export function createBrowserImageProcessor(
       return {width, height};
     },
   };
+}
+
+/** The sample photos are SVG, which a browser decodes only through an element. */
+async function loadSvg(blob: Blob): Promise<HTMLImageElement> {
+  const image = new Image();
+  image.src = `data:image/svg+xml,${encodeURIComponent(await blob.text())}`;
+  await image.decode();
+  return image;
 }

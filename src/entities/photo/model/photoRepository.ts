@@ -1,5 +1,6 @@
 import type {Database} from '@/shared/db/database';
-import type {Photo} from './photo';
+import {buildDelete, buildUpdate} from '@/shared/db/statements';
+import type {Photo, PhotoDetails} from './photo';
 
 export function listPhotos(
   database: Database,
@@ -9,4 +10,30 @@ export function listPhotos(
     'SELECT * FROM photos WHERE jobId = ? ORDER BY createdAt, rowid',
     [jobId],
   );
+}
+
+export async function countPhotos(
+  database: Database,
+  jobId: string,
+): Promise<number> {
+  const [row] = await database.query<{photoCount: number}>(
+    'SELECT COUNT(*) AS photoCount FROM photos WHERE jobId = ?',
+    [jobId],
+  );
+  return row?.photoCount ?? 0;
+}
+
+export function updatePhoto(
+  database: Database,
+  photoId: string,
+  details: PhotoDetails,
+): Promise<void> {
+  return database.write([buildUpdate('photos', photoId, details)]);
+}
+
+export function deletePhoto(
+  database: Database,
+  photoId: string,
+): Promise<void> {
+  return database.write([buildDelete('photos', photoId)]);
 }
