@@ -73,6 +73,10 @@ export function createSampleJob(
     pickup: getLocationAddress(pickup),
     dropoff: getLocationAddress(dropoff),
     scheduledDate: null,
+    clientName: 'Pennine Vehicle Logistics',
+    feePence: 50 * random.nextInteger(80, 160),
+    waitingFeePence: null,
+    cancellationFeePence: null,
     notes: random.pickItem([
       '',
       '',
@@ -112,6 +116,7 @@ export function createSampleLegs(random: Random, job: Job): Leg[] {
         (mode === 'train'
           ? random.nextInteger(80, 220)
           : random.nextInteger(20, 80)),
+      payer: mode === 'train' ? 'claim' : 'driver',
       notes: '',
       receiptPath: null,
     };

@@ -197,3 +197,14 @@ test('an edit appears on the detail screen', async ({phone}) => {
   await expect(phone.getSection('Vehicle')).toContainText('2022 Ford');
   await expect(phone.getSection('Details')).toContainText('3 Feb 2027');
 });
+
+test('a fee and waiting time are totalled on the detail screen', async ({
+  phone,
+}) => {
+  await phone.launch();
+  await phone.tapButton('Add pay');
+
+  await phone.createAndOpenJob({Fee: '58', 'Waiting time': '7,50'});
+
+  await expect(phone.getSection('Pay')).toContainText('£65.50');
+});

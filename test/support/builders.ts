@@ -32,6 +32,7 @@ export function buildLegDetails(
     toText: 'York',
     distanceMiles: null,
     costPence: 1240,
+    payer: 'driver',
     notes: '',
     receiptPath: null,
     ...overrides,

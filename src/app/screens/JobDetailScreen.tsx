@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {IconButton} from '@/components/ui/IconButton';
 import {useJob} from '@/entities/job/model/useJob';
 import {JobDetailsCard} from '@/entities/job/ui/JobDetailsCard';
+import {JobPayCard} from '@/entities/job/ui/JobPayCard';
 import {JobRouteCard} from '@/entities/job/ui/JobRouteCard';
 import {NextStatusButton} from '@/features/job-status/ui/NextStatusButton';
 import {LegsSection} from '@/features/leg-list/ui/LegsSection';
@@ -50,6 +51,7 @@ export function JobDetailScreen({
         <JobVehicleCard job={job} />
         <JobRouteCard job={job} onAddAddress={openEditor} />
         <LegsSection jobId={job.id} />
+        <JobPayCard job={job} />
         <JobDetailsCard job={job} />
       </ScrollBody>
     </Screen>

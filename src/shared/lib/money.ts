@@ -10,6 +10,11 @@ export function formatPence(pence: number): string {
   return `${sign}£${pounds}.${String(Math.abs(pence) % 100).padStart(2, '0')}`;
 }
 
+/** Formats as `£1,240.00`, or an empty string for null. */
+export function formatOptionalPence(pence: number | null): string {
+  return pence === null ? '' : formatPence(pence);
+}
+
 /** Formats for a text field: `1240.00`, or an empty string for null. */
 export function formatPenceInput(pence: number | null): string {
   return pence === null ? '' : (pence / 100).toFixed(2);

@@ -3,10 +3,11 @@ import type {Vehicle} from '@/entities/vehicle/model/vehicle';
 import type {VehicleCheck} from '@/entities/vehicle/model/vehicleCheck';
 import {getLondonDate} from '@/shared/lib/londonTime';
 import type {PlainDate} from '@/shared/lib/plainDate';
+import type {JobPay} from './jobPay';
 import type {JobProgress} from './status';
 
 /** What the job form edits. Optional text is an empty string. */
-export interface JobDetails extends Vehicle {
+export interface JobDetails extends Vehicle, JobPay {
   jobNumber: string;
   driverIdSuffix: string;
   authCode: string;

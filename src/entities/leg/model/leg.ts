@@ -13,6 +13,15 @@ export const LEG_MODE_LABELS = {
 
 export type LegMode = keyof typeof LEG_MODE_LABELS;
 
+/** Who bears a leg's cost. */
+export const LEG_PAYER_LABELS = {
+  driver: 'Me',
+  claim: 'Claim back',
+  company: 'Company card',
+};
+
+export type LegPayer = keyof typeof LEG_PAYER_LABELS;
+
 /** What the leg editor edits. */
 export interface LegDetails {
   mode: LegMode;
@@ -21,6 +30,7 @@ export interface LegDetails {
   toText: string;
   distanceMiles: number | null;
   costPence: number;
+  payer: LegPayer;
   notes: string;
   /** A FileStore path. */
   receiptPath: string | null;

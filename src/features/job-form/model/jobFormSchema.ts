@@ -8,6 +8,7 @@ import {
   parseVinInput,
   parseYearInput,
 } from '@/entities/vehicle/model/parseVehicleInput';
+import {parsePence} from '@/shared/lib/money';
 import {TEXT_LIMITS} from '@/shared/lib/textLimits';
 import {
   createParsedTextSchema,
@@ -42,4 +43,8 @@ export const jobFormSchema = object({
   tradePlate: createTextSchema(TEXT_LIMITS.shortCode),
   driverIdSuffix: createTextSchema(TEXT_LIMITS.shortCode),
   notes: createTextSchema(TEXT_LIMITS.notes),
+  clientName: createTextSchema(TEXT_LIMITS.name),
+  fee: createParsedTextSchema(parsePence),
+  waitingFee: createParsedTextSchema(parsePence),
+  cancellationFee: createParsedTextSchema(parsePence),
 });

@@ -8,6 +8,7 @@ import {
   parseYearInput,
 } from '@/entities/vehicle/model/parseVehicleInput';
 import type {VehicleCheck} from '@/entities/vehicle/model/vehicleCheck';
+import {formatPenceInput, parsePence} from '@/shared/lib/money';
 import type {PlainDate} from '@/shared/lib/plainDate';
 import {collapseWhitespace} from '@/shared/lib/text';
 import {formatRegistration} from '@contract/registration';
@@ -37,6 +38,10 @@ export interface JobFormValues {
   driverIdSuffix: string;
   scheduledDate: PlainDate | null;
   notes: string;
+  clientName: string;
+  fee: string;
+  waitingFee: string;
+  cancellationFee: string;
 }
 
 export type JobForm = UseFormReturn<JobFormValues>;
@@ -59,6 +64,10 @@ export const EMPTY_JOB_FORM: JobFormValues = {
   driverIdSuffix: '',
   scheduledDate: null,
   notes: '',
+  clientName: '',
+  fee: '',
+  waitingFee: '',
+  cancellationFee: '',
 };
 
 export function getNewJobValues(lastJob: Job | undefined): JobFormValues {
@@ -76,6 +85,7 @@ export function getDuplicateJobValues(job: Job): JobFormValues {
     pickup: {text: '', selected: job.pickup},
     dropoff: {text: '', selected: job.dropoff},
     coordinatorName: job.coordinatorName,
+    clientName: job.clientName,
   };
 }
 
@@ -94,6 +104,9 @@ export function getEditJobValues(job: Job): JobFormValues {
     vehicleCheck: job.vehicleCheck,
     scheduledDate: job.scheduledDate,
     notes: job.notes,
+    fee: formatPenceInput(job.feePence),
+    waitingFee: formatPenceInput(job.waitingFeePence),
+    cancellationFee: formatPenceInput(job.cancellationFeePence),
   };
 }
 
@@ -125,6 +138,10 @@ export function parseJobForm(values: JobFormValues): JobDetails {
     driverIdSuffix: normalizeCode(values.driverIdSuffix),
     scheduledDate: values.scheduledDate,
     notes: values.notes.trim(),
+    clientName: collapseWhitespace(values.clientName),
+    feePence: parsePence(values.fee),
+    waitingFeePence: parsePence(values.waitingFee),
+    cancellationFeePence: parsePence(values.cancellationFee),
   };
 }
 

@@ -14,6 +14,7 @@ export interface RecentValues {
   lastJob: Job | undefined;
   lastDropoff: Address | null;
   coordinatorNames: string[];
+  clientNames: string[];
   addresses: Address[];
   /** Most used first. */
   savedLocations: SavedLocation[];
@@ -36,6 +37,7 @@ export async function loadRecentValues(
       jobs.find(job => job.dropoff && job.status !== 'cancelled')?.dropoff ??
       null,
     coordinatorNames: listDistinctNames(jobs.map(job => job.coordinatorName)),
+    clientNames: listDistinctNames(jobs.map(job => job.clientName)),
     addresses: dedupeBy(addresses, formatAddress),
     savedLocations: sortByUsage(savedLocations, addresses),
   };

@@ -11,6 +11,7 @@ import {useJobEditor} from '../model/useJobEditor';
 import {AddressSection} from './AddressSection';
 import {DetailsSection} from './DetailsSection';
 import {IdentifiersCard} from './IdentifiersCard';
+import {PaySection} from './PaySection';
 import {VehicleSection} from './VehicleSection';
 
 interface JobFormBodyProps {
@@ -46,6 +47,7 @@ export function JobFormBody({
         coordinatorNames={recentValues.coordinatorNames}
       />
       <VehicleSection form={form} />
+      <PaySection form={form} clientNames={recentValues.clientNames} />
       <DiscardGuard
         editor={editor}
         isInitiallyDirty={source.type === 'unsaved'}

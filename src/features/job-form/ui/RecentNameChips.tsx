@@ -8,7 +8,7 @@ const MAX_CHIP_COUNT = 3;
 
 interface RecentNameChipsProps {
   form: JobForm;
-  name: 'coordinatorName';
+  name: 'coordinatorName' | 'clientName';
   recentNames: readonly string[];
 }
 

@@ -48,6 +48,7 @@ export function getLegFormValues(
     toText: leg.toText,
     cost: formatPenceInput(leg.costPence || null),
     distance: formatDistanceInput(leg.distanceMiles, distanceUnit),
+    payer: leg.payer,
     notes: leg.notes,
     receiptPath: leg.receiptPath,
   };

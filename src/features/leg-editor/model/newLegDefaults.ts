@@ -1,6 +1,7 @@
 import {getShortAddress} from '@/entities/address/model/address';
+import type {Job} from '@/entities/job/model/job';
 import {findJob} from '@/entities/job/model/jobRepository';
-import type {LegDetails} from '@/entities/leg/model/leg';
+import type {Leg, LegDetails} from '@/entities/leg/model/leg';
 import {findLatestLeg, listLegs} from '@/entities/leg/model/legRepository';
 import type {Database} from '@/shared/db/database';
 import type {PlainDate} from '@/shared/lib/plainDate';
@@ -10,28 +11,26 @@ export async function loadNewLegDefaults(
   jobId: string,
   today: PlainDate,
 ): Promise<LegDetails> {
+  const [job, jobLegs, latestLeg] = await Promise.all([
+    findJob(database, jobId),
+    listLegs(database, jobId),
+    findLatestLeg(database),
+  ]);
   return {
     mode: 'train',
     date: today,
-    fromText: await findStartingPoint(database, jobId),
+    fromText: getLastLocation(job, jobLegs) ?? latestLeg?.toText ?? '',
     toText: '',
     distanceMiles: null,
     costPence: 0,
+    payer: latestLeg?.payer ?? 'driver',
     notes: '',
     receiptPath: null,
   };
 }
 
-/** The end of the job's last leg, else a delivered job's drop-off, else the end of the log's last leg. */
-async function findStartingPoint(
-  database: Database,
-  jobId: string,
-): Promise<string> {
-  const [job, legs, latestLeg] = await Promise.all([
-    findJob(database, jobId),
-    listLegs(database, jobId),
-    findLatestLeg(database),
-  ]);
+/** The end of the job's last leg, or else the drop-off of a delivered job. */
+function getLastLocation(job: Job | null, legs: readonly Leg[]): string | null {
   const lastLegWithDestination = legs.filter(leg => leg.toText !== '').at(-1);
   if (lastLegWithDestination) {
     return lastLegWithDestination.toText;
@@ -39,5 +38,5 @@ async function findStartingPoint(
   if (job?.status === 'delivered' && job.dropoff) {
     return job.dropoff.town || getShortAddress(job.dropoff);
   }
-  return latestLeg?.toText ?? '';
+  return null;
 }

@@ -3,7 +3,11 @@ import type {ReactElement} from 'react';
 import {Controller} from 'react-hook-form';
 import {Button} from '@/components/ui/Button';
 import {Card} from '@/components/ui/Card';
-import {LEG_MODE_LABELS, type LegDetails} from '@/entities/leg/model/leg';
+import {
+  LEG_MODE_LABELS,
+  LEG_PAYER_LABELS,
+  type LegDetails,
+} from '@/entities/leg/model/leg';
 import {LEG_MODE_ICONS} from '@/entities/leg/ui/legModeIcons';
 import {useSetting} from '@/entities/settings/model/settings';
 import {ChoiceField} from '@/shared/ui/form/ChoiceField';
@@ -86,6 +90,18 @@ export function LegEditorBody({
             keyboard="decimal"
           />
         </FieldRow>
+        <Controller
+          control={form.control}
+          name="payer"
+          render={({field}) => (
+            <ChoiceField
+              label="Who pays"
+              optionLabels={LEG_PAYER_LABELS}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
       </Card>
       <Card className="gap-3">
         <Controller

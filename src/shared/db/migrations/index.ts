@@ -1,5 +1,6 @@
 import {CREATE_LOG} from './001-createLog';
 import {TRACK_CHANGES} from './002-trackChanges';
+import {ADD_PAY_COLUMNS} from './003-addPayColumns';
 
 /**
  * Element N upgrades `PRAGMA user_version` from N to N + 1, one SQL statement per string.
@@ -8,4 +9,5 @@ import {TRACK_CHANGES} from './002-trackChanges';
 export const MIGRATIONS: readonly (readonly string[])[] = [
   CREATE_LOG,
   TRACK_CHANGES,
+  ADD_PAY_COLUMNS,
 ];
