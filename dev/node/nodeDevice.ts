@@ -12,6 +12,7 @@ import {webCryptography} from '../fakes/webCryptography';
 import {createNodeFileSystem} from './nodeFileSystem';
 import {createNodeImageProcessor} from './nodeImageProcessor';
 import {createNodeSqlDriver, type NodeSqlDriver} from './nodeSqlDriver';
+import {nodeTextRecognizer} from './nodeTextRecognizer';
 
 export interface NodeDeviceOptions {
   rootDirectory: string;
@@ -36,6 +37,7 @@ export function createNodeDevice(options: NodeDeviceOptions): NodeDevice {
     services: {
       ...createConditionServices(conditions),
       backend: createMemoryBackend(conditions),
+      CameraView: () => null,
       clipboard: {
         readText: async () => clipboardText,
         async writeText(text) {
@@ -59,6 +61,7 @@ export function createNodeDevice(options: NodeDeviceOptions): NodeDevice {
         shareText: async () => undefined,
       },
       sqlDriver: createNodeSqlDriver(conditions, options.loadSqlJs),
+      textRecognizer: nodeTextRecognizer,
     },
   };
 }

@@ -3,6 +3,7 @@ import {createHttpBackend} from '@/shared/api/httpBackend';
 import {createHttpClient} from '@/shared/api/httpClient';
 import type {Services} from '@/shared/services/services';
 import {deviceBilling} from './deviceBilling';
+import {DeviceCameraView} from './DeviceCameraView';
 import {deviceClipboard} from './deviceClipboard';
 import {deviceCryptography} from './deviceCryptography';
 import {DeviceDateTimePicker} from './DeviceDateTimePicker';
@@ -15,6 +16,7 @@ import {devicePermissions} from './devicePermissions';
 import {deviceSecretStore} from './deviceSecretStore';
 import {deviceShareSheet} from './deviceShareSheet';
 import {deviceSqlDriver} from './deviceSqlDriver';
+import {deviceTextRecognizer} from './deviceTextRecognizer';
 
 /**
  * Every adapter module is evaluated at launch. Metro's inline requires defer a library until its
@@ -27,6 +29,7 @@ export function createDeviceServices(serverUrl: string | undefined): Services {
   return {
     backend: createHttpBackend(httpClient),
     billing: deviceBilling,
+    CameraView: DeviceCameraView,
     clipboard: deviceClipboard,
     clock: {now: Date.now},
     cryptography: deviceCryptography,
@@ -41,5 +44,6 @@ export function createDeviceServices(serverUrl: string | undefined): Services {
     secretStore: deviceSecretStore,
     shareSheet: deviceShareSheet,
     sqlDriver: deviceSqlDriver,
+    textRecognizer: deviceTextRecognizer,
   };
 }

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useStore} from 'zustand';
 import type {ConditionsStore} from '../../fakes/conditions';
 import {BackendControls} from './BackendControls';
+import {CameraControls} from './CameraControls';
 import {ClockControl} from './ClockControl';
 import {ConditionCheckbox, ConditionSelect} from './ConditionControls';
 import {SampleLogControls} from './SampleLogControls';
@@ -55,6 +56,7 @@ export function Panel({
         />
         <ClockControl />
       </fieldset>
+      <CameraControls />
       <fieldset>
         <legend>App store</legend>
         <ConditionCheckbox

@@ -1,9 +1,11 @@
+import {createElement} from 'react';
 import initSqlJs from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import type {Services} from '@/shared/services/services';
 import type {ConditionsStore} from '../../fakes/conditions';
 import {createConditionServices} from '../../fakes/conditionServices';
 import {webCryptography} from '../../fakes/webCryptography';
+import {BrowserCameraView} from './BrowserCameraView';
 import {BrowserDateTimePicker} from './BrowserDateTimePicker';
 import {createBrowserFilePicker} from './browserFilePicker';
 import {createBrowserFileSystem} from './browserFileSystem';
@@ -11,6 +13,7 @@ import {createBrowserImageProcessor} from './browserImageProcessor';
 import {BrowserImageViewer} from './BrowserImageViewer';
 import {createBrowserKeyValueStore} from './browserKeyValueStore';
 import {createBrowserSqlDriver} from './browserSqlDriver';
+import {createBrowserTextRecognizer} from './browserTextRecognizer';
 import {downloadBlob, downloadFile} from './downloadFile';
 import {createServerServices} from './serverServices';
 
@@ -27,6 +30,8 @@ export async function createBrowserServices(
   return {
     ...createConditionServices(conditions),
     ...createServerServices(conditions),
+    CameraView: props =>
+      createElement(BrowserCameraView, {...props, fileSystem}),
     clipboard: {
       readText: () => navigator.clipboard.readText(),
       writeText: text => navigator.clipboard.writeText(text),
@@ -45,5 +50,6 @@ export async function createBrowserServices(
       shareText: async text => downloadBlob(new Blob([text]), 'message.txt'),
     },
     sqlDriver: createBrowserSqlDriver(sqlJs, phoneName, conditions),
+    textRecognizer: createBrowserTextRecognizer(fileSystem),
   };
 }

@@ -2,6 +2,7 @@ import type {ComponentType} from 'react';
 import {createRequiredContext} from '@/shared/lib/createRequiredContext';
 import type {Backend} from './backend';
 import type {Billing} from './billing';
+import type {CameraViewProps} from './camera';
 import type {Clipboard} from './clipboard';
 import type {Clock} from './clock';
 import type {Cryptography} from './cryptography';
@@ -15,11 +16,13 @@ import type {Network} from './network';
 import type {Permissions} from './permissions';
 import type {ShareSheet} from './shareSheet';
 import type {SqlDriver} from './sqlDriver';
+import type {TextRecognizer} from './textRecognizer';
 
 /** Everything that the app needs from its platform. The entry point injects it. */
 export interface Services {
   backend: Backend;
   billing: Billing;
+  CameraView: ComponentType<CameraViewProps>;
   clipboard: Clipboard;
   clock: Clock;
   cryptography: Cryptography;
@@ -34,6 +37,7 @@ export interface Services {
   secretStore: KeyValueStore;
   shareSheet: ShareSheet;
   sqlDriver: SqlDriver;
+  textRecognizer: TextRecognizer;
 }
 
 export const [ServicesContext, useServices] =

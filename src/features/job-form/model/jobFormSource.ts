@@ -1,5 +1,6 @@
 import {v4 as createUuid} from 'uuid';
 import type {Job} from '@/entities/job/model/job';
+import {markAsDefaults} from '@/entities/reading/model/autofill';
 import {
   getDuplicateJobValues,
   getEditJobValues,
@@ -23,13 +24,13 @@ export function createInitialSnapshot(
       return {
         mode: 'create',
         jobId: createUuid(),
-        values: getNewJobValues(lastJob),
+        values: markAsDefaults(getNewJobValues(lastJob)),
       };
     case 'duplicate':
       return {
         mode: 'create',
         jobId: createUuid(),
-        values: getDuplicateJobValues(source.job),
+        values: markAsDefaults(getDuplicateJobValues(source.job)),
       };
     case 'edit':
       return {

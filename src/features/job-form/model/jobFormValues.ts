@@ -2,6 +2,7 @@ import type {UseFormReturn} from 'react-hook-form';
 import type {Address} from '@/entities/address/model/address';
 import {parseAddress} from '@/entities/address/model/parseAddress';
 import type {Job, JobDetails} from '@/entities/job/model/job';
+import type {AutofillValues} from '@/entities/reading/model/autofill';
 import {
   parseRegistrationInput,
   parseVinInput,
@@ -20,7 +21,7 @@ export interface AddressInput {
 }
 
 /** The form's raw input. `parseJobForm` converts it after validation. */
-export interface JobFormValues {
+export interface JobFormValues extends AutofillValues {
   jobNumber: string;
   authCode: string;
   reg: string;
@@ -68,6 +69,7 @@ export const EMPTY_JOB_FORM: JobFormValues = {
   fee: '',
   waitingFee: '',
   cancellationFee: '',
+  autofills: {},
 };
 
 export function getNewJobValues(lastJob: Job | undefined): JobFormValues {

@@ -1,6 +1,7 @@
 import type {UseFormReturn} from 'react-hook-form';
 import {type AnyObjectSchema, object} from 'yup';
 import type {LegDetails} from '@/entities/leg/model/leg';
+import type {AutofillValues} from '@/entities/reading/model/autofill';
 import {
   type DistanceUnit,
   formatDistanceInput,
@@ -15,10 +16,8 @@ import {
 } from '@/shared/lib/validation';
 
 /** The form's raw input. `distance` is in the driver's unit. */
-export interface LegFormValues extends Omit<
-  LegDetails,
-  'distanceMiles' | 'costPence'
-> {
+export interface LegFormValues
+  extends AutofillValues, Omit<LegDetails, 'distanceMiles' | 'costPence'> {
   distance: string;
   cost: string;
 }
@@ -51,11 +50,12 @@ export function getLegFormValues(
     payer: leg.payer,
     notes: leg.notes,
     receiptPath: leg.receiptPath,
+    autofills: {},
   };
 }
 
 export function parseLegForm(
-  {cost, distance, ...values}: LegFormValues,
+  {cost, distance, autofills, ...values}: LegFormValues,
   distanceUnit: DistanceUnit,
 ): LegDetails {
   return {

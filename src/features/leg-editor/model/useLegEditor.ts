@@ -5,6 +5,7 @@ import {
   deleteLeg,
   updateLeg,
 } from '@/entities/leg/model/legRepository';
+import {markAsDefaults} from '@/entities/reading/model/autofill';
 import {useSetting} from '@/entities/settings/model/settings';
 import {useDatabase} from '@/shared/db/useDatabaseQuery';
 import type {ScreenProps} from '@/shared/lib/navigation';
@@ -29,9 +30,10 @@ export function useLegEditor(initialDetails: LegDetails): LegEditor {
   const {jobId, leg} = useRoute<ScreenProps<'LegEditor'>['route']>().params;
   const database = useDatabase();
   const distanceUnit = useSetting('distanceUnit');
+  const initialValues = getLegFormValues(initialDetails, distanceUnit);
   const editor = useEditorForm(
     createLegFormSchema(distanceUnit),
-    getLegFormValues(initialDetails, distanceUnit),
+    leg ? initialValues : markAsDefaults(initialValues),
   );
 
   function closeEditor(): void {
