@@ -2,11 +2,16 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Card} from '@/components/ui/Card';
 import {Text} from '@/components/ui/Text';
-import {getCheckReferenceDate, type Job} from '@/entities/job/model/job';
+import {
+  getCheckReferenceDate,
+  isJobFinished,
+  type Job,
+} from '@/entities/job/model/job';
 import {StatusBadge} from '@/entities/job/ui/StatusBadge';
 import {describeVehicle} from '@/entities/vehicle/model/vehicle';
 import {CheckSummary} from '@/entities/vehicle/ui/CheckSummary';
 import {Plate} from '@/entities/vehicle/ui/Plate';
+import {JobCheckButton} from '@/features/job-check/ui/JobCheckButton';
 import {StatusTimeline} from '@/features/job-status/ui/StatusTimeline';
 import {useToday} from '@/shared/lib/useNow';
 
@@ -28,6 +33,11 @@ export function JobVehicleCard({job}: {job: Job}): ReactElement {
         />
       )}
       <StatusTimeline job={job} />
+      {!isJobFinished(job) && (
+        <View className="-my-2 flex-row flex-wrap justify-between gap-x-4">
+          <JobCheckButton job={job} />
+        </View>
+      )}
     </Card>
   );
 }

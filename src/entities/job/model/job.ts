@@ -44,14 +44,14 @@ export function getWorkDate({
   return scheduledDate ?? getLondonDate(createdAt);
 }
 
+export function isJobFinished({status}: Job): boolean {
+  return status === 'delivered' || status === 'cancelled';
+}
+
 /** The date for tax and MOT badges. A finished job keeps the badges of the day of its check. */
-export function getCheckReferenceDate(
-  {status, vehicleCheck}: Job,
-  today: PlainDate,
-): PlainDate {
-  const isFinished = status === 'delivered' || status === 'cancelled';
-  return isFinished && vehicleCheck
-    ? getLondonDate(vehicleCheck.checkedAt)
+export function getCheckReferenceDate(job: Job, today: PlainDate): PlainDate {
+  return isJobFinished(job) && job.vehicleCheck
+    ? getLondonDate(job.vehicleCheck.checkedAt)
     : today;
 }
 

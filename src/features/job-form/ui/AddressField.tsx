@@ -1,5 +1,6 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {
@@ -7,12 +8,16 @@ import {
   summarizeAddress,
 } from '@/entities/address/model/address';
 import {type Stop, STOP_LABELS} from '@/entities/job/model/job';
+import {describeFailure} from '@/shared/lib/errors';
 import {TextField} from '@/shared/ui/form/TextField';
 import {ListRow} from '@/shared/ui/ListRow';
 import {selectAddress} from '../model/addressInput';
 import type {JobForm} from '../model/jobFormValues';
-import {findKnownAddresses} from '../model/knownAddresses';
+import {dedupeAddresses, findKnownAddresses} from '../model/knownAddresses';
 import type {RecentValues} from '../model/recentValues';
+import {useAddressLookup} from '../model/useAddressLookup';
+
+const MAX_SUGGESTION_COUNT = 6;
 
 interface AddressFieldProps {
   form: JobForm;
@@ -26,6 +31,11 @@ export function AddressField({
   recentValues,
 }: AddressFieldProps): ReactElement {
   const text = useWatch({control: form.control, name: `${stop}.text`});
+  const lookup = useAddressLookup();
+  const suggestions = dedupeAddresses([
+    ...findKnownAddresses(recentValues, text),
+    ...lookup.addresses,
+  ]).slice(0, MAX_SUGGESTION_COUNT);
 
   return (
     <>
@@ -37,8 +47,10 @@ export function AddressField({
         isLabelHidden
         placeholder="Postcode or address"
         keyboard="name"
+        onChange={event => lookup.scheduleSearch(event.nativeEvent.text)}
+        onBlur={lookup.cancelScheduledSearch}
       />
-      {findKnownAddresses(recentValues, text).map(address => (
+      {suggestions.map(address => (
         <ListRow
           key={formatAddress(address)}
           icon={address.savedLocationId ? Bookmark : MapPin}
@@ -46,6 +58,14 @@ export function AddressField({
           onPress={() => selectAddress(form, stop, address)}
         />
       ))}
+      {lookup.error && (
+        <ListRow
+          icon={RefreshCw}
+          title="Retry address search"
+          subtitle={`${describeFailure(lookup.error, 'The search failed.')} What you type is saved as it is.`}
+          onPress={lookup.retry}
+        />
+      )}
     </>
   );
 }

@@ -3,6 +3,8 @@ import {Card} from '@/components/ui/Card';
 import {FieldRow} from '@/shared/ui/form/FieldRow';
 import {TextField} from '@/shared/ui/form/TextField';
 import type {JobForm} from '../model/jobFormValues';
+import {CheckButton} from './CheckButton';
+import {FormCheckSummary} from './FormCheckSummary';
 import {RegistrationField} from './RegistrationField';
 
 export function IdentifiersCard({form}: {form: JobForm}): ReactElement {
@@ -24,7 +26,10 @@ export function IdentifiersCard({form}: {form: JobForm}): ReactElement {
           keyboard="code"
         />
       </FieldRow>
-      <RegistrationField form={form} />
+      <RegistrationField form={form}>
+        <CheckButton form={form} />
+      </RegistrationField>
+      <FormCheckSummary form={form} />
       <TextField
         form={form}
         name="vin"

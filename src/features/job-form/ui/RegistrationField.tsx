@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {useTheme} from '@/components/ui/theme/ThemeProvider';
 import {PLATE_FONT_FAMILY} from '@/components/ui/theme/tokens';
@@ -8,8 +8,17 @@ import {useTextField} from '@/shared/ui/form/useTextField';
 import {formatRegistration, parseRegistration} from '@contract/registration';
 import type {JobForm} from '../model/jobFormValues';
 
+interface RegistrationFieldProps {
+  form: JobForm;
+  /** Rendered beside the plate, or below it on a narrow screen. */
+  children: ReactNode;
+}
+
 /** The registration, typed onto a yellow plate. */
-export function RegistrationField({form}: {form: JobForm}): ReactElement {
+export function RegistrationField({
+  form,
+  children,
+}: RegistrationFieldProps): ReactElement {
   const {palette} = useTheme();
   const {inputProps, error} = useTextField({
     form,
@@ -27,20 +36,23 @@ export function RegistrationField({form}: {form: JobForm}): ReactElement {
 
   return (
     <Field label="Registration" error={error}>
-      <View
-        className={`flex-row items-center rounded-lg bg-plate ${error ? 'border-2 border-danger' : 'border border-on-plate'}`}>
-        <TextInput
-          aria-label="Registration"
-          placeholder="ENTER REG"
-          placeholderTextColor={palette['plate-hint']}
-          selectionColor={palette['plate-hint']}
-          allowFontScaling={false}
-          className="h-14 min-w-0 flex-1 py-0 pl-3 text-on-plate web:outline-none"
-          style={styles.plateText}
-          {...KEYBOARDS.code}
-          {...inputProps}
-          onBlur={formatInput}
-        />
+      <View className="flex-row flex-wrap gap-2">
+        <View
+          className={`shrink grow-[100] basis-52 flex-row items-center rounded-lg bg-plate ${error ? 'border-2 border-danger' : 'border border-on-plate'}`}>
+          <TextInput
+            aria-label="Registration"
+            placeholder="ENTER REG"
+            placeholderTextColor={palette['plate-hint']}
+            selectionColor={palette['plate-hint']}
+            allowFontScaling={false}
+            className="h-14 min-w-0 flex-1 py-0 pl-3 text-on-plate web:outline-none"
+            style={styles.plateText}
+            {...KEYBOARDS.code}
+            {...inputProps}
+            onBlur={formatInput}
+          />
+        </View>
+        {children}
       </View>
     </Field>
   );

@@ -15,6 +15,7 @@ export interface TextFieldProps<Values extends FieldValues>
       | 'leading'
       | 'trailing'
       | 'autoFocus'
+      | 'onChange'
       | 'onFocus'
       | 'onBlur'
     > {

@@ -37,11 +37,19 @@ export function useTextField<Values extends FieldValues>({
     onSubmitEditing: () => form.setFocus(nextName),
   };
 
+  function handleChangeText(text: string): void {
+    // Before the first submit the form does not revalidate, so an earlier error would otherwise stay.
+    if (fieldState.error) {
+      form.clearErrors(name);
+    }
+    field.onChange(text);
+  }
+
   return {
     inputProps: {
       ref: field.ref,
       value: field.value,
-      onChangeText: field.onChange,
+      onChangeText: handleChangeText,
       ...nextKeyProps,
     },
     error: fieldState.error?.message,
