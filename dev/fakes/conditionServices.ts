@@ -2,11 +2,15 @@ import type {PermissionName} from '@/shared/services/permissions';
 import type {Services} from '@/shared/services/services';
 import type {ConditionsStore} from './conditions';
 import {createFakeBilling} from './fakeBilling';
+import {createFakeSpeechRecognizer} from './fakeSpeechRecognizer';
 
 /** The fakes that need nothing but `conditions`, and so run both in Node and in a browser. */
 export function createConditionServices(
   conditions: ConditionsStore,
-): Pick<Services, 'billing' | 'clock' | 'network' | 'permissions'> {
+): Pick<
+  Services,
+  'billing' | 'clock' | 'network' | 'permissions' | 'speechRecognizer'
+> {
   async function isGranted(name: PermissionName): Promise<boolean> {
     const {isCameraAllowed, isDictationAllowed} = conditions.getState();
     return name === 'camera' ? isCameraAllowed : isDictationAllowed;
@@ -31,5 +35,6 @@ export function createConditionServices(
       openSystemSettings: async () =>
         conditions.setState({isCameraAllowed: true, isDictationAllowed: true}),
     },
+    speechRecognizer: createFakeSpeechRecognizer(conditions),
   };
 }

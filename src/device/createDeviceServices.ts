@@ -15,6 +15,7 @@ import {createDeviceNetwork} from './deviceNetwork';
 import {devicePermissions} from './devicePermissions';
 import {deviceSecretStore} from './deviceSecretStore';
 import {deviceShareSheet} from './deviceShareSheet';
+import {deviceSpeechRecognizer} from './deviceSpeechRecognizer';
 import {deviceSqlDriver} from './deviceSqlDriver';
 import {deviceTextRecognizer} from './deviceTextRecognizer';
 
@@ -43,6 +44,7 @@ export function createDeviceServices(serverUrl: string | undefined): Services {
     permissions: devicePermissions,
     secretStore: deviceSecretStore,
     shareSheet: deviceShareSheet,
+    speechRecognizer: deviceSpeechRecognizer,
     sqlDriver: deviceSqlDriver,
     textRecognizer: deviceTextRecognizer,
   };

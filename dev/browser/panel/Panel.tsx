@@ -5,6 +5,7 @@ import {BackendControls} from './BackendControls';
 import {CameraControls} from './CameraControls';
 import {ClockControl} from './ClockControl';
 import {ConditionCheckbox, ConditionSelect} from './ConditionControls';
+import {MicrophoneControls} from './MicrophoneControls';
 import {SampleLogControls} from './SampleLogControls';
 
 const isWideWindow = matchMedia('(min-width: 761px)').matches;
@@ -57,6 +58,7 @@ export function Panel({
         <ClockControl />
       </fieldset>
       <CameraControls />
+      <MicrophoneControls conditions={conditions} />
       <fieldset>
         <legend>App store</legend>
         <ConditionCheckbox

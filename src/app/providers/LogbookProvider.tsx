@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useStore} from 'zustand';
 import {TextScaleContext} from '@/components/ui/theme/ThemeProvider';
+import {DictationProvider} from '@/entities/dictation/ui/DictationProvider';
 import {
   SettingsStoreContext,
   TEXT_SCALES,
@@ -32,7 +33,7 @@ export function LogbookProvider({
         <SettingsStoreContext value={logbook.settingsStore}>
           <EntitlementStoreContext value={logbook.entitlementStore}>
             <TextScaleContext value={TEXT_SCALES[textSize]}>
-              {children}
+              <DictationProvider>{children}</DictationProvider>
             </TextScaleContext>
           </EntitlementStoreContext>
         </SettingsStoreContext>

@@ -15,6 +15,7 @@ import type {KeyValueStore} from './keyValueStore';
 import type {Network} from './network';
 import type {Permissions} from './permissions';
 import type {ShareSheet} from './shareSheet';
+import type {SpeechRecognizer} from './speechRecognizer';
 import type {SqlDriver} from './sqlDriver';
 import type {TextRecognizer} from './textRecognizer';
 
@@ -36,6 +37,7 @@ export interface Services {
   permissions: Permissions;
   secretStore: KeyValueStore;
   shareSheet: ShareSheet;
+  speechRecognizer: SpeechRecognizer;
   sqlDriver: SqlDriver;
   textRecognizer: TextRecognizer;
 }

@@ -1,13 +1,14 @@
 import type {ReactElement} from 'react';
 import {Controller} from 'react-hook-form';
 import {Text} from '@/components/ui/Text';
+import {DictationField} from '@/entities/dictation/ui/DictationField';
 import {useSetting} from '@/entities/settings/model/settings';
 import {DateTimeField} from '@/shared/ui/form/DateTimeField';
 import {FieldRow} from '@/shared/ui/form/FieldRow';
 import {TextField} from '@/shared/ui/form/TextField';
 import {Section} from '@/shared/ui/Section';
 import type {JobForm} from '../model/jobFormValues';
-import {RecentNameChips} from './RecentNameChips';
+import {CoordinatorField} from './CoordinatorField';
 
 interface DetailsSectionProps {
   form: JobForm;
@@ -21,18 +22,7 @@ export function DetailsSection({
   const driverIdPrefix = useSetting('driverIdPrefix');
   return (
     <Section title="Details">
-      <TextField
-        form={form}
-        name="coordinatorName"
-        nextName="tradePlate"
-        label="Coordinator name"
-        keyboard="name"
-      />
-      <RecentNameChips
-        form={form}
-        name="coordinatorName"
-        recentNames={coordinatorNames}
-      />
+      <CoordinatorField form={form} recentNames={coordinatorNames} />
       <FieldRow>
         <TextField
           form={form}
@@ -69,11 +59,11 @@ export function DetailsSection({
           />
         )}
       />
-      <TextField
+      <DictationField
         form={form}
         name="notes"
         label="Notes"
-        keyboard="sentence"
+        kind="notes"
         multiline
       />
     </Section>

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {Controller} from 'react-hook-form';
 import {Button} from '@/components/ui/Button';
 import {Card} from '@/components/ui/Card';
+import {DictationField} from '@/entities/dictation/ui/DictationField';
 import {
   LEG_MODE_LABELS,
   LEG_PAYER_LABELS,
@@ -116,11 +117,11 @@ export function LegEditorBody({
             />
           )}
         />
-        <TextField
+        <DictationField
           form={form}
           name="notes"
           label="Notes"
-          keyboard="sentence"
+          kind="notes"
           multiline
         />
       </Card>

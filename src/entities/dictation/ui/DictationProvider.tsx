@@ -1,0 +1,18 @@
+import {type ReactElement, type ReactNode, useState} from 'react';
+import {useServices} from '@/shared/services/services';
+import {createDictationController} from '../model/dictationController';
+import {DictationControllerContext} from '../model/useDictation';
+
+export function DictationProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const services = useServices();
+  const [controller] = useState(() => createDictationController(services));
+  return (
+    <DictationControllerContext value={controller}>
+      {children}
+    </DictationControllerContext>
+  );
+}
