@@ -42,6 +42,7 @@ export async function createSamplePhotos(
         source: 'camera',
         takenAt,
         createdAt: takenAt,
+        handoverSlot: null,
       };
     }),
   );

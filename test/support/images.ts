@@ -108,6 +108,7 @@ export async function buildNewPhoto(
     caption: '',
     source: 'camera',
     createdAt: NOW,
+    handoverSlot: null,
     sourcePath: await writeTemporaryImage(logbook),
     ...overrides,
   };

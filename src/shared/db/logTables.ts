@@ -26,6 +26,7 @@ export const LOG_TABLES: readonly LogTable[] = [
   defineRootTable('savedLocations'),
   defineJobTable('legs', ['receiptPath']),
   defineJobTable('photos', ['filePath']),
+  defineJobTable('handovers'),
 ];
 
 /** A query for the `path` of every file that the log references. */

@@ -2,3 +2,14 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+
+/** Returns the difference in whole minutes. Ignores seconds, which the time picker cannot set. */
+export function compareMinutes(
+  firstTimestamp: number,
+  secondTimestamp: number,
+): number {
+  return (
+    Math.floor(firstTimestamp / MINUTE_MS) -
+    Math.floor(secondTimestamp / MINUTE_MS)
+  );
+}

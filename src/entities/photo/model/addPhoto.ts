@@ -8,7 +8,7 @@ import {MAX_PHOTOS_PER_JOB, type Photo, type PhotoDetails} from './photo';
 import {countPhotos} from './photoRepository';
 
 /** Where a new photo is filed. */
-export type PhotoTarget = PhotoDetails & Pick<Photo, 'jobId'>;
+export type PhotoTarget = PhotoDetails & Pick<Photo, 'jobId' | 'handoverSlot'>;
 
 export interface NewPhoto
   extends PhotoTarget, Pick<Photo, 'source' | 'createdAt'> {

@@ -29,6 +29,8 @@ export interface Photo {
   /** Null for a library image without a capture time. */
   takenAt: number | null;
   createdAt: number;
+  /** The walk-round shot or damage mark that the photo shows, if it is part of a handover record. */
+  handoverSlot: string | null;
 }
 
 /** What the driver can change after a photo is stored. */

@@ -3,7 +3,7 @@ import {
   type StatusTimes,
   type TimedStatus,
 } from '@/entities/job/model/status';
-import {MINUTE_MS} from '@/shared/lib/duration';
+import {compareMinutes} from '@/shared/lib/duration';
 import {UserFacingError} from '@/shared/lib/errors';
 import {formatDateTime} from '@/shared/lib/londonTime';
 import {getKeys} from '@/shared/lib/object';
@@ -48,15 +48,4 @@ export function correctStatusTime(
     }
   });
   return {...statusTimes, [status]: {at: timestamp, isCorrected: true}};
-}
-
-/** Ignores seconds, which the time picker cannot set. */
-function compareMinutes(
-  firstTimestamp: number,
-  secondTimestamp: number,
-): number {
-  return (
-    Math.floor(firstTimestamp / MINUTE_MS) -
-    Math.floor(secondTimestamp / MINUTE_MS)
-  );
 }

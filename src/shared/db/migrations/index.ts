@@ -1,6 +1,7 @@
 import {CREATE_LOG} from './001-createLog';
 import {TRACK_CHANGES} from './002-trackChanges';
 import {ADD_PAY_COLUMNS} from './003-addPayColumns';
+import {CREATE_HANDOVERS} from './004-createHandovers';
 
 /**
  * Element N upgrades `PRAGMA user_version` from N to N + 1, one SQL statement per string.
@@ -10,4 +11,5 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   CREATE_LOG,
   TRACK_CHANGES,
   ADD_PAY_COLUMNS,
+  CREATE_HANDOVERS,
 ];

@@ -1,0 +1,26 @@
+import type {VehiclePart} from '../damage';
+import {type Bounds, buildCirclePath, type Point} from '../geometry';
+
+/** In painting order. */
+export const LAYERS = ['tyres', 'body', 'glass', 'details'] as const;
+
+export type Layer = (typeof LAYERS)[number];
+
+/** One view of a vehicle: SVG path data for each layer, in the view's own coordinates. */
+export interface Drawing extends Record<Layer, string> {
+  /** Where zones overlap, the first one applies. */
+  zones: [VehiclePart, Bounds][];
+}
+
+/** `side` is 340 by 104 and `top` 144 by 74, both facing left. `front` and `rear` are 88 by 74. */
+export type VehicleDrawings = Record<
+  'side' | 'front' | 'top' | 'rear',
+  Drawing
+>;
+
+export function buildCircles(
+  centers: readonly Point[],
+  radius: number,
+): string {
+  return centers.map(center => buildCirclePath(center, radius)).join('');
+}
