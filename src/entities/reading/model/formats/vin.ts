@@ -1,0 +1,84 @@
+import {parseVin} from '@contract/vin';
+import {
+  compactRecognizedText,
+  createShape,
+  DIGITS,
+  excludeLetters,
+  type FormatMatch,
+  rankMatches,
+  type Repair,
+  repairToShape,
+  replaceCharacter,
+} from './shape';
+import {MANUFACTURER_IDENTIFIERS} from './vinManufacturers';
+
+const VIN_ALPHABET = DIGITS + excludeLetters('IOQ');
+/** The last four characters are always digits. */
+const VIN_SHAPE = createShape('VVVVVVVVVVVVV9999', {
+  V: VIN_ALPHABET,
+  '9': DIGITS,
+});
+
+const CHECK_DIGIT_INDEX = 8;
+const CHECK_WEIGHTS = [8, 7, 6, 5, 4, 3, 2, 10, 0, 9, 8, 7, 6, 5, 4, 3, 2];
+/** The numeric value of a character is its index here, modulo 10. */
+const TRANSLITERATION = '0123456789.ABCDEFGH..JKLMN.P.R..STUVWXYZ';
+/** The Volkswagen group fills positions 4 to 6 with Z. */
+const MISREAD_FILLER_PATTERN =
+  /^(WV[WG1-4]|WAU|WUA|WP[01]|VSS|TRU)(?!ZZZ)[Z27]{3}/;
+const FILLER_SIMILARITY = 0.5;
+
+const UNKNOWN_MANUFACTURER_FACTOR = 0.05;
+/** Above the similarity of every optional replacement, so that a chance match never overrules the text. */
+const NO_CHECK_DIGIT_FACTOR = 0.7;
+const LETTER_IN_SERIAL_FACTOR = 0.25;
+
+/** Returns the VINs that `text` may stand for, best first. */
+export function matchVin(text: string): FormatMatch[] {
+  return rankMatches(
+    repairToShape(compactRecognizedText(text), VIN_SHAPE)
+      .map(repairFiller)
+      .flatMap(repair => {
+        const match = createMatch(repair);
+        const alternatives = CHECK_WEIGHTS.flatMap((_, index) =>
+          replaceCharacter(repair, index, VIN_ALPHABET),
+        )
+          .map(createMatch)
+          .filter(({plausibility}) => plausibility > match.plausibility);
+        return [match, ...alternatives];
+      }),
+  );
+}
+
+/** Returns the plausibility of a stored VIN: 0 if it is invalid, 1 for a known maker with a matching check digit. */
+export function scoreVin(vin: string): number {
+  if (parseVin(vin) !== vin) {
+    return 0;
+  }
+  const isKnownManufacturer = MANUFACTURER_IDENTIFIERS.has(vin.slice(0, 3));
+  return (
+    (isKnownManufacturer ? 1 : UNKNOWN_MANUFACTURER_FACTOR) *
+    (hasValidCheckDigit(vin) ? 1 : NO_CHECK_DIGIT_FACTOR) *
+    (/\d{5}$/.test(vin) ? 1 : LETTER_IN_SERIAL_FACTOR)
+  );
+}
+
+export function hasValidCheckDigit(vin: string): boolean {
+  const sum = CHECK_WEIGHTS.reduce(
+    (total, weight, index) =>
+      total + weight * (TRANSLITERATION.indexOf(vin.charAt(index)) % 10),
+    0,
+  );
+  return vin[CHECK_DIGIT_INDEX] === `${DIGITS}X`[sum % 11];
+}
+
+function repairFiller(repair: Repair): Repair {
+  const value = repair.value.replace(MISREAD_FILLER_PATTERN, '$1ZZZ');
+  return value === repair.value
+    ? repair
+    : {value, similarity: repair.similarity * FILLER_SIMILARITY};
+}
+
+function createMatch(repair: Repair): FormatMatch {
+  return {...repair, plausibility: scoreVin(repair.value)};
+}

@@ -1,0 +1,145 @@
+import {findMaxBy} from '../findMaxBy';
+import {type Amount, findAmounts} from '../formats/amount';
+import {findColumnNeighbor, findRowNeighbor} from '../layout/neighbors';
+import type {Cell, Page} from '../layout/page';
+import {
+  getHorizontalGap,
+  getSpanExtent,
+  indexByCell,
+  type ValueSpan,
+} from '../layout/span';
+import {type Label, type LabeledPage, labelPage} from './labeledPage';
+import type {Vocabulary} from './vocabulary';
+
+export type AmountSpan = ValueSpan<Amount>;
+
+export interface AmountPage<Kind extends string> extends LabeledPage<Kind> {
+  /** In reading order. */
+  amounts: AmountSpan[];
+  getAmounts(cell: Cell): AmountSpan[];
+}
+
+export interface LabeledAmounts<Kind extends string> {
+  /** Left to right. */
+  amounts: AmountSpan[];
+  /** The kinds of all labels in the caption: TOTAL and SAVINGS in "TOTAL SAVINGS 1.80". */
+  captionKinds: Kind[];
+  isBelowLabel: boolean;
+}
+
+const MAX_CELL_COUNT = 6;
+/** In text heights. Monospaced words are often recognized as separate lines. */
+const MAX_CAPTION_GAP = 2;
+
+export function findPageAmounts(page: Page): AmountSpan[] {
+  return page.cells.flatMap(cell =>
+    findAmounts(cell.text).map(match => ({...match, cell})),
+  );
+}
+
+export function createAmountPage<Kind extends string>(
+  page: Page,
+  vocabulary: Vocabulary<Kind>,
+): AmountPage<Kind> {
+  const amounts = findPageAmounts(page);
+  return {
+    ...labelPage(page, vocabulary),
+    amounts,
+    getAmounts: indexByCell(amounts),
+  };
+}
+
+/** Returns the amounts that follow `label` in its row, up to the next caption, or else the one below it. */
+export function findLabeledAmounts<Kind extends string>(
+  page: AmountPage<Kind>,
+  label: Label<Kind>,
+): LabeledAmounts<Kind> {
+  const amounts: AmountSpan[] = [];
+  const captionKinds = listLeadingLabels(page, label).map(({kind}) => kind);
+  let captionCell = label.cell;
+  for (const item of listFollowingItems(page, label)) {
+    if ('value' in item) {
+      amounts.push(item);
+    } else if (amounts.length === 0 && areOneCaption(captionCell, item.cell)) {
+      captionKinds.push(item.kind);
+      captionCell = item.cell;
+    } else {
+      break;
+    }
+  }
+  return amounts.length > 0
+    ? {amounts, captionKinds, isBelowLabel: false}
+    : {amounts: findAmountBelow(page, label), captionKinds, isBelowLabel: true};
+}
+
+/** Lists `label` and the labels before it in the same caption. */
+function listLeadingLabels<Kind extends string>(
+  page: AmountPage<Kind>,
+  {cell, start}: Label<Kind>,
+): Label<Kind>[] {
+  const captionStart =
+    page
+      .getAmounts(cell)
+      .filter(({end}) => end <= start)
+      .at(-1)?.end ?? 0;
+  const left = findRowNeighbor(page, cell, 'left');
+  const continuesLeftCell =
+    left &&
+    captionStart === 0 &&
+    areOneCaption(left, cell) &&
+    page.getAmounts(left).length === 0;
+  return [
+    ...(continuesLeftCell ? page.getLabels(left) : []),
+    ...page
+      .getLabels(cell)
+      .filter(other => other.start >= captionStart && other.start <= start),
+  ];
+}
+
+function listFollowingItems<Kind extends string>(
+  page: AmountPage<Kind>,
+  label: Label<Kind>,
+): (Label<Kind> | AmountSpan)[] {
+  const cells: Cell[] = [];
+  let nextCell: Cell | undefined = label.cell;
+  while (nextCell && cells.length < MAX_CELL_COUNT) {
+    cells.push(nextCell);
+    nextCell = findRowNeighbor(page, nextCell, 'right');
+  }
+  return cells.flatMap(cell =>
+    [...page.getLabels(cell), ...page.getAmounts(cell)]
+      .filter(item => cell !== label.cell || item.end > label.end)
+      .sort((first, second) => first.start - second.start),
+  );
+}
+
+function findAmountBelow<Kind extends string>(
+  page: AmountPage<Kind>,
+  label: Label<Kind>,
+): AmountSpan[] {
+  const extent =
+    page.getLabels(label.cell).length > 1 ? getSpanExtent(label) : label.cell;
+  const nextRow = page.rows[label.cell.rowIndex + 1] ?? [];
+  const below =
+    nextRow.length === 1 && page.rows[label.cell.rowIndex]?.length === 1
+      ? nextRow[0]
+      : findColumnNeighbor(page, label.cell, 'below', extent);
+  if (!below || /^[^\d£]*[A-Za-z]{4}/.test(below.text)) {
+    return [];
+  }
+  const left = findRowNeighbor(page, below, 'left');
+  const hasOwnCaption =
+    page.getLabels(below)[0]?.start === 0 ||
+    (left &&
+      page.getLabels(left).some(({isCaption}) => isCaption) &&
+      !/\d/.test(left.text));
+  const amount = findMaxBy(
+    page.getAmounts(below),
+    other => -getHorizontalGap(extent, getSpanExtent(other)),
+  );
+  return amount && !hasOwnCaption ? [amount] : [];
+}
+
+function areOneCaption(first: Cell, second: Cell): boolean {
+  return getHorizontalGap(first, second) <= MAX_CAPTION_GAP * first.height;
+}

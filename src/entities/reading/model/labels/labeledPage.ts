@@ -1,0 +1,73 @@
+import {sumBy} from '@/shared/lib/array';
+import type {Cell, Page} from '../layout/page';
+import {indexByCell} from '../layout/span';
+import {findPhrases, type Phrase} from './findPhrases';
+import type {Vocabulary} from './vocabulary';
+
+export interface Label<Kind extends string = string> extends Phrase<Kind> {
+  /** True if it is set as a caption or a heading, false if it is part of a sentence or a name. */
+  isCaption: boolean;
+}
+
+export interface LabeledPage<Kind extends string = string> extends Page {
+  /** In reading order. */
+  labels: Label<Kind>[];
+  getLabels(cell: Cell): Label<Kind>[];
+}
+
+/** A cell with this share of its text in labels is a row of headers that was recognized as one line. */
+const HEADER_ROW_COVERAGE = 0.75;
+/** An unknown word before a label may change its meaning. */
+const QUALIFIED_FACTOR = 0.6;
+const SENTENCE_FACTOR = 0.4;
+/** Nothing, an item number, or the end of a sentence or of another field. */
+const CAPTION_PREFIX_PATTERN = /^\W*(?:\w\W+)?$|[|•·;] ?$|\w{3}\. $/;
+
+export function labelPage<Kind extends string>(
+  page: Page,
+  vocabulary: Vocabulary<Kind>,
+): LabeledPage<Kind> {
+  const labels = page.cells.flatMap(cell => {
+    const phrases = findPhrases(cell, vocabulary);
+    const isHeaderRow =
+      sumBy(phrases, ({start, end}) => end - start + 1) >=
+      HEADER_ROW_COVERAGE * cell.text.length;
+    return phrases.map(phrase => createLabel(phrase, isHeaderRow));
+  });
+  return {...page, labels, getLabels: indexByCell(labels)};
+}
+
+export function filterLabels<Kind extends string>(
+  page: LabeledPage<Kind>,
+  ...kinds: NoInfer<Kind>[]
+): Label<Kind>[] {
+  return page.labels.filter(label => kinds.includes(label.kind));
+}
+
+/** Returns the label that `cell` consists of, or that starts it and ends in a colon. */
+export function findLeadingCaption<Kind extends string>(
+  page: LabeledPage<Kind>,
+  cell: Cell,
+): Label<Kind> | undefined {
+  const labels = page.getLabels(cell);
+  const hasCaption = labels.some(
+    ({end, isCaption}) => isCaption && /^\W*(?::|$)/.test(cell.text.slice(end)),
+  );
+  return hasCaption ? labels.find(({start}) => start <= 1) : undefined;
+}
+
+function createLabel<Kind extends string>(
+  phrase: Phrase<Kind>,
+  isHeaderRow: boolean,
+): Label<Kind> {
+  const {cell, start, end, weight} = phrase;
+  if (CAPTION_PREFIX_PATTERN.test(cell.text.slice(0, start))) {
+    return {...phrase, isCaption: true};
+  }
+  const isCaption = isHeaderRow || /^[ .)]*:/.test(cell.text.slice(end));
+  return {
+    ...phrase,
+    isCaption,
+    weight: weight * (isCaption ? QUALIFIED_FACTOR : SENTENCE_FACTOR),
+  };
+}

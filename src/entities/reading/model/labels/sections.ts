@@ -1,0 +1,178 @@
+import {findMaxBy} from '../findMaxBy';
+import {areLevel, getRowDistance} from '../layout/neighbors';
+import {
+  compareReadingOrder,
+  getHorizontalGap,
+  getSpanExtent,
+  type Span,
+} from '../layout/span';
+import type {Label} from './labeledPage';
+
+interface SectionValue extends Span {
+  /** From 0 to 1: the probability that the text is a value at all. */
+  validity: number;
+}
+
+export interface SectionMatch<Kind extends string, Value> {
+  heading: Label<Kind>;
+  value: Value;
+  odds: number;
+}
+
+/** How many headings and values on either side of a heading, in reading order, are considered. */
+const SEARCH_RADIUS = 12;
+/** A heading of at least this weight ends the section before it. */
+const MIN_BOUNDARY_WEIGHT = 12;
+/** Where the column of a heading ends, as a share of the distance to the next heading in its row. */
+const COLUMN_SPLIT = 0.55;
+
+// Distances are in text heights.
+const CAPTION_DECAY = 0.93;
+const SENTENCE_DECAY = 0.8;
+const MAX_SECTION_HEIGHT = 30;
+const RIGHT_HALVING_DISTANCE = 25;
+const LEFT_HALVING_DISTANCE = 3;
+const MIN_COLUMN_AFFINITY = 0.6;
+
+/**
+ * Pairs each heading with the first value in its section: later in the same sentence, to its right
+ * or below it, and before the next heading of another kind.
+ */
+export function matchSections<Kind extends string, Value extends SectionValue>(
+  headings: readonly Label<Kind>[],
+  values: readonly Value[],
+): SectionMatch<Kind, Value>[] {
+  const items: {span: Span; heading?: Label<Kind>; value?: Value}[] = [
+    ...headings.map(heading => ({span: heading, heading})),
+    ...values.map(value => ({span: value, value})),
+  ];
+  items.sort((first, second) => compareReadingOrder(first.span, second.span));
+
+  return items.flatMap(({heading}, index) => {
+    if (!heading) {
+      return [];
+    }
+    const nearbyItems = items.slice(
+      Math.max(0, index - SEARCH_RADIUS),
+      index + SEARCH_RADIUS,
+    );
+    const boundaries = nearbyItems
+      .flatMap(item => item.heading ?? [])
+      .filter(
+        ({kind, weight}) =>
+          kind !== heading.kind &&
+          weight >= Math.min(MIN_BOUNDARY_WEIGHT, heading.weight),
+      );
+    const matches = nearbyItems
+      .flatMap(item => item.value ?? [])
+      .map(value => ({
+        heading,
+        value,
+        odds: heading.weight * getAffinity(heading, value, boundaries),
+      }))
+      .filter(match => match.odds > 0);
+    return findMaxBy(matches, ({odds, value}) => odds * value.validity) ?? [];
+  });
+}
+
+function getAffinity(
+  heading: Label,
+  value: Span,
+  boundaries: readonly Label[],
+): number {
+  if (isSuffix(heading)) {
+    return value.cell === heading.cell && value.end <= heading.start
+      ? value.end / heading.start
+      : 0;
+  }
+  if (
+    !precedes(heading, value) ||
+    boundaries.some(boundary => separates(boundary, heading, value))
+  ) {
+    return 0;
+  }
+  if (
+    areLevel(heading.cell, value.cell) &&
+    (heading.isCaption || heading.cell === value.cell)
+  ) {
+    return 1;
+  }
+  const distance = getRowDistance(heading.cell, value.cell);
+  if (distance > MAX_SECTION_HEIGHT) {
+    return 0;
+  }
+  const isColumnHeading = boundaries.some(other =>
+    areSideBySide(heading, other),
+  );
+  const columnAffinity = getColumnAffinity(heading, value);
+  return (
+    (heading.isCaption ? CAPTION_DECAY : SENTENCE_DECAY) ** distance *
+    (isColumnHeading
+      ? MIN_COLUMN_AFFINITY + (1 - MIN_COLUMN_AFFINITY) * columnAffinity
+      : columnAffinity)
+  );
+}
+
+function getColumnAffinity({cell}: Label, value: Span): number {
+  const gap = Math.max(0, getHorizontalGap(cell, value.cell)) / cell.height;
+  const halvingDistance =
+    value.cell.left > cell.left
+      ? RIGHT_HALVING_DISTANCE
+      : LEFT_HALVING_DISTANCE;
+  return 1 / (1 + gap / halvingDistance);
+}
+
+/** A heading in brackets describes what comes before it: "LS1 4AP (collection)". */
+function isSuffix({cell, start, end}: Label): boolean {
+  return (
+    cell.text[start - 1] === '(' &&
+    cell.text[end] === ')' &&
+    /\d/.test(cell.text.slice(0, start))
+  );
+}
+
+function precedes(first: Span, second: Span): boolean {
+  if (first.cell === second.cell) {
+    return first.start < second.start;
+  }
+  return areLevel(first.cell, second.cell)
+    ? first.cell.left < second.cell.left
+    : first.cell.centerY < second.cell.centerY;
+}
+
+/** Whether `value` is in the section of `boundary` rather than that of `heading`. */
+function separates(boundary: Label, heading: Label, value: Span): boolean {
+  if (areSideBySide(heading, boundary) && !areLevel(heading.cell, value.cell)) {
+    const [left, right] = precedes(heading, boundary)
+      ? [heading, boundary]
+      : [boundary, heading];
+    return (isInRightColumn(value, left, right) ? right : left) === boundary;
+  }
+  const isInLine =
+    boundary.cell === value.cell ||
+    (boundary.isCaption &&
+      (areLevel(boundary.cell, heading.cell) ||
+        getHorizontalGap(boundary.cell, heading.cell) < 0));
+  return (
+    isInLine &&
+    !isSuffix(boundary) &&
+    precedes(heading, boundary) &&
+    precedes(boundary, value)
+  );
+}
+
+function areSideBySide(first: Label, second: Label): boolean {
+  return (
+    first.isCaption && second.isCaption && areLevel(first.cell, second.cell)
+  );
+}
+
+function isInRightColumn(value: Span, left: Span, right: Span): boolean {
+  const leftEdge = getSpanExtent(left).left;
+  const rightEdge = getSpanExtent(right).left;
+  const spansBothColumns = value.cell.right > rightEdge;
+  const position = spansBothColumns
+    ? getSpanExtent(value).left
+    : value.cell.left;
+  return position > leftEdge + COLUMN_SPLIT * (rightEdge - leftEdge);
+}
