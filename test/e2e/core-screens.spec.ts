@@ -10,6 +10,9 @@ test('the screens of an empty log are accessible', async ({phone}) => {
   await expectAccessibleScreen(phone, 'jobs-empty');
   await phone.openTab('Settings');
   await expectAccessibleScreen(phone, 'settings');
+  await phone.tapButton('Privacy and credits');
+  await expectAccessibleScreen(phone, 'about');
+  await phone.tapButton('Back');
   await phone.tapButton('Upgrade to Pro');
   await expectAccessibleScreen(phone, 'upgrade');
 });

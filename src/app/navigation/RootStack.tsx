@@ -1,5 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
+import {AboutScreen} from '@/features/about/ui/AboutScreen';
 import {JobFormScreen} from '@/features/job-form/ui/JobFormScreen';
 import {LegEditorScreen} from '@/features/leg-editor/ui/LegEditorScreen';
 import {LocationEditorScreen} from '@/features/saved-locations/ui/LocationEditorScreen';
@@ -16,6 +17,7 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+      <Stack.Screen name="About" getComponent={() => AboutScreen} />
       <Stack.Screen name="JobDetail" getComponent={() => JobDetailScreen} />
       <Stack.Screen name="JobForm" getComponent={() => JobFormScreen} />
       <Stack.Screen name="LegEditor" getComponent={() => LegEditorScreen} />

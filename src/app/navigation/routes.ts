@@ -15,6 +15,7 @@ export type TabRoutes = {
 /** Params are plain values. A screen returns a result with `popTo(name, result, {merge: true})`. */
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  About: undefined;
   JobDetail: {jobId: string};
   JobForm: {
     source?: JobFormSource;

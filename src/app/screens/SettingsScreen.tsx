@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {AboutLink} from '@/features/about/ui/AboutLink';
 import {DriverSection} from '@/features/preferences/ui/DriverSection';
 import {PreferencesSection} from '@/features/preferences/ui/PreferencesSection';
 import {SubscriptionSection} from '@/features/upgrade/ui/SubscriptionSection';
@@ -12,6 +13,7 @@ export function SettingsScreen(): ReactElement {
         <DriverSection />
         <PreferencesSection />
         <SubscriptionSection />
+        <AboutLink />
       </ScrollBody>
     </Screen>
   );
