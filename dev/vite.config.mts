@@ -2,6 +2,7 @@ import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import tailwindcss from 'tailwindcss';
 import {defineConfig} from 'vite';
+import {createPdfPrinterPlugin} from './vite/pdfPrinterPlugin.mts';
 import {createServerPlugin} from './vite/serverPlugin.mts';
 import {createWorkletsPlugin} from './vite/workletsPlugin.mts';
 
@@ -34,6 +35,7 @@ export default defineConfig(({mode}) => {
     root: path.join(projectRoot, 'dev/browser'),
     cacheDir: path.join(projectRoot, '.cache/vite'),
     plugins: [
+      createPdfPrinterPlugin(),
       createServerPlugin(),
       createWorkletsPlugin(),
       react({jsxImportSource: 'nativewind'}),

@@ -5,7 +5,7 @@ import type {LaunchOptions} from '@playwright/test';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Uses `CHROMIUM_PATH`, or else the first Chromium on `PATH`. */
-export function getChromiumLaunchOptions(): LaunchOptions {
+export function findChromiumPath(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap(name =>
     directories.map(directory => path.join(directory, name)),
@@ -17,5 +17,9 @@ export function getChromiumLaunchOptions(): LaunchOptions {
       'Chromium was not found on PATH. Set CHROMIUM_PATH to its executable.',
     );
   }
-  return {executablePath};
+  return executablePath;
+}
+
+export function getChromiumLaunchOptions(): LaunchOptions {
+  return {executablePath: findChromiumPath()};
 }

@@ -11,6 +11,7 @@ import {createConditionServices} from '../fakes/conditionServices';
 import {webCryptography} from '../fakes/webCryptography';
 import {createNodeFileSystem} from './nodeFileSystem';
 import {createNodeImageProcessor} from './nodeImageProcessor';
+import {createNodePdfPrinter} from './nodePdfPrinter';
 import {createNodeSqlDriver, type NodeSqlDriver} from './nodeSqlDriver';
 import {nodeTextRecognizer} from './nodeTextRecognizer';
 
@@ -55,6 +56,7 @@ export function createNodeDevice(options: NodeDeviceOptions): NodeDevice {
       imageProcessor: createNodeImageProcessor(fileSystem),
       ImageViewer: () => null,
       keyValueStore: createMemoryKeyValueStore(),
+      pdfPrinter: createNodePdfPrinter(fileSystem),
       secretStore: createMemoryKeyValueStore(),
       shareSheet: {
         shareFile: async () => undefined,

@@ -12,6 +12,7 @@ import {deviceFileSystem} from './deviceFileSystem';
 import {deviceImageProcessor} from './deviceImageProcessor';
 import {DeviceImageViewer} from './DeviceImageViewer';
 import {createDeviceNetwork} from './deviceNetwork';
+import {devicePdfPrinter} from './devicePdfPrinter';
 import {devicePermissions} from './devicePermissions';
 import {deviceSecretStore} from './deviceSecretStore';
 import {deviceShareSheet} from './deviceShareSheet';
@@ -41,6 +42,7 @@ export function createDeviceServices(serverUrl: string | undefined): Services {
     ImageViewer: DeviceImageViewer,
     keyValueStore: AsyncStorage,
     network,
+    pdfPrinter: devicePdfPrinter,
     permissions: devicePermissions,
     secretStore: deviceSecretStore,
     shareSheet: deviceShareSheet,

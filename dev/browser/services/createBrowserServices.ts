@@ -12,6 +12,7 @@ import {createBrowserFileSystem} from './browserFileSystem';
 import {createBrowserImageProcessor} from './browserImageProcessor';
 import {BrowserImageViewer} from './BrowserImageViewer';
 import {createBrowserKeyValueStore} from './browserKeyValueStore';
+import {createBrowserPdfPrinter} from './browserPdfPrinter';
 import {createBrowserSqlDriver} from './browserSqlDriver';
 import {createBrowserTextRecognizer} from './browserTextRecognizer';
 import {downloadBlob, downloadFile} from './downloadFile';
@@ -43,6 +44,7 @@ export async function createBrowserServices(
     imageProcessor: createBrowserImageProcessor(fileSystem),
     ImageViewer: BrowserImageViewer,
     keyValueStore: createBrowserKeyValueStore(`platebook-${phoneName}:`),
+    pdfPrinter: createBrowserPdfPrinter(fileSystem),
     secretStore: createBrowserKeyValueStore(`platebook-${phoneName}-secrets:`),
     shareSheet: {
       shareFile: async (path, mimeType) =>

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {AboutScreen} from '@/features/about/ui/AboutScreen';
 import {JobFormScreen} from '@/features/job-form/ui/JobFormScreen';
 import {LegEditorScreen} from '@/features/leg-editor/ui/LegEditorScreen';
+import {ExportLogScreen} from '@/features/pdf-export/ui/ExportLogScreen';
 import {LocationEditorScreen} from '@/features/saved-locations/ui/LocationEditorScreen';
 import {LocationPickerScreen} from '@/features/saved-locations/ui/LocationPickerScreen';
 import {UpgradeScreen} from '@/features/upgrade/ui/UpgradeScreen';
@@ -18,6 +19,7 @@ export function RootStack(): ReactElement {
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
       <Stack.Screen name="About" getComponent={() => AboutScreen} />
+      <Stack.Screen name="ExportLog" getComponent={() => ExportLogScreen} />
       <Stack.Screen name="JobDetail" getComponent={() => JobDetailScreen} />
       <Stack.Screen name="JobForm" getComponent={() => JobFormScreen} />
       <Stack.Screen name="LegEditor" getComponent={() => LegEditorScreen} />

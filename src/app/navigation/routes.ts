@@ -16,6 +16,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   About: undefined;
+  ExportLog: undefined;
   JobDetail: {jobId: string};
   JobForm: {
     source?: JobFormSource;

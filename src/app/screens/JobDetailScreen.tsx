@@ -7,6 +7,7 @@ import {JobPayCard} from '@/entities/job/ui/JobPayCard';
 import {JobRouteCard} from '@/entities/job/ui/JobRouteCard';
 import {NextStatusButton} from '@/features/job-status/ui/NextStatusButton';
 import {LegsSection} from '@/features/leg-list/ui/LegsSection';
+import {ExportJobButton} from '@/features/pdf-export/ui/ExportJobButton';
 import type {ScreenProps} from '@/shared/lib/navigation';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
@@ -47,7 +48,13 @@ export function JobDetailScreen({
           <JobMenu job={job} />
         </>
       }>
-      <ScrollBody footer={<NextStatusButton job={job} />}>
+      <ScrollBody
+        footer={
+          <>
+            <ExportJobButton job={job} />
+            <NextStatusButton job={job} />
+          </>
+        }>
         <JobVehicleCard job={job} />
         <JobRouteCard job={job} onAddAddress={openEditor} />
         <LegsSection jobId={job.id} />

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {AboutLink} from '@/features/about/ui/AboutLink';
+import {ExportLogSection} from '@/features/pdf-export/ui/ExportLogSection';
 import {DriverSection} from '@/features/preferences/ui/DriverSection';
 import {PreferencesSection} from '@/features/preferences/ui/PreferencesSection';
 import {SubscriptionSection} from '@/features/upgrade/ui/SubscriptionSection';
@@ -12,6 +13,7 @@ export function SettingsScreen(): ReactElement {
       <ScrollBody>
         <DriverSection />
         <PreferencesSection />
+        <ExportLogSection />
         <SubscriptionSection />
         <AboutLink />
       </ScrollBody>

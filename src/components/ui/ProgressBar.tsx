@@ -14,6 +14,8 @@ export function ProgressBar({label, fraction}: ProgressBarProps): ReactElement {
   return (
     <Progress
       aria-label={label}
+      // gluestack sets this attribute, which ARIA does not allow on a progress bar.
+      aria-orientation={undefined}
       tabIndex={-1}
       value={fraction * 100}
       className="h-2 overflow-hidden rounded-full bg-neutral-tint">

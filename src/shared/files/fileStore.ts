@@ -23,6 +23,8 @@ export interface FileStore {
   removeReleasedFiles(): Promise<void>;
   /** Returns a unique absolute path in the cache. The next launch removes it. */
   createTemporaryPath(extension: string): string;
+  /** Like `createTemporaryPath`, for a file whose name the user sees. The path may exist. */
+  getTemporaryPath(fileName: string): string;
 }
 
 export const [FileStoreContext, useFileStore] =
@@ -106,5 +108,6 @@ export async function openFileStore(
     },
     createTemporaryPath: extension =>
       `${temporaryDirectory}/${createUuid()}.${extension}`,
+    getTemporaryPath: fileName => `${temporaryDirectory}/${fileName}`,
   };
 }

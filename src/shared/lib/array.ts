@@ -19,3 +19,13 @@ export function dedupeBy<Item>(
   }
   return [...itemsByKey.values()];
 }
+
+/** Splits `items` into consecutive arrays of `chunkSize`. The last one may be shorter. */
+export function chunkArray<Item>(
+  items: readonly Item[],
+  chunkSize: number,
+): Item[][] {
+  return Array.from({length: Math.ceil(items.length / chunkSize)}, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}

@@ -13,6 +13,7 @@ import type {ImageProcessor} from './imageProcessor';
 import type {ImageViewerProps} from './imageViewer';
 import type {KeyValueStore} from './keyValueStore';
 import type {Network} from './network';
+import type {PdfPrinter} from './pdfPrinter';
 import type {Permissions} from './permissions';
 import type {ShareSheet} from './shareSheet';
 import type {SpeechRecognizer} from './speechRecognizer';
@@ -34,6 +35,7 @@ export interface Services {
   ImageViewer: ComponentType<ImageViewerProps>;
   keyValueStore: KeyValueStore;
   network: Network;
+  pdfPrinter: PdfPrinter;
   permissions: Permissions;
   secretStore: KeyValueStore;
   shareSheet: ShareSheet;

@@ -29,6 +29,11 @@ export async function enqueuePhoto(
   }
 }
 
+/** Resolves once every photo that is in the queue now has been stored or has failed. */
+export function waitForPendingPhotos(): Promise<void> {
+  return runSerially(() => undefined);
+}
+
 /** The job's photos that have been taken or picked but are not stored yet. */
 export function usePendingPhotos(jobId: string): NewPhoto[] {
   return useQueueStore(
