@@ -13,6 +13,7 @@ import {SwitchRow} from '@/shared/ui/SwitchRow';
 import {createConditionsStore} from '../fakes/conditions';
 import {createFakeBilling} from '../fakes/fakeBilling';
 import {insertSampleLog} from '../sampleData/sampleLog';
+import {SERVICE_CHECKS} from '../serviceChecks';
 import {ServiceCheckCard} from './ServiceCheckCard';
 
 const SAMPLE_JOB_COUNT = 100;
@@ -61,7 +62,7 @@ export function DevMenu({services}: {services: Services}): ReactElement {
                   onPress={openApp}
                 />
               </Card>
-              <ServiceCheckCard services={services} />
+              <ServiceCheckCard checks={SERVICE_CHECKS} services={services} />
             </View>
           </ScrollView>
         </SafeAreaView>

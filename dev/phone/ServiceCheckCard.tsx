@@ -4,14 +4,20 @@ import {Card} from '@/components/ui/Card';
 import {Text} from '@/components/ui/Text';
 import {getErrorMessage} from '@/shared/lib/errors';
 import type {Services} from '@/shared/services/services';
-import {SERVICE_CHECKS} from '../serviceChecks';
-import {runServiceCheck} from '../serviceChecks/serviceCheck';
+import {
+  runServiceCheck,
+  type TitledServiceCheck,
+} from '../serviceChecks/serviceCheck';
+
+interface ServiceCheckCardProps {
+  checks: readonly TitledServiceCheck[];
+  services: Services;
+}
 
 export function ServiceCheckCard({
+  checks,
   services,
-}: {
-  services: Services;
-}): ReactElement {
+}: ServiceCheckCardProps): ReactElement {
   const [runningTitle, setRunningTitle] = useState<string | null>(null);
   const [passedCount, setPassedCount] = useState(0);
   const [failures, setFailures] = useState<string[]>([]);
@@ -19,7 +25,7 @@ export function ServiceCheckCard({
   async function runChecks(): Promise<void> {
     setPassedCount(0);
     setFailures([]);
-    for (const {title, check} of SERVICE_CHECKS) {
+    for (const {title, check} of checks) {
       setRunningTitle(title);
       try {
         await runServiceCheck(check, services);
@@ -35,7 +41,7 @@ export function ServiceCheckCard({
   return (
     <Card className="gap-2">
       <Text variant="title">Service checks</Text>
-      <Text>{`${passedCount} of ${SERVICE_CHECKS.length} passed`}</Text>
+      <Text>{`${passedCount} of ${checks.length} passed`}</Text>
       {runningTitle !== null && (
         <Text color="muted">{`Running: ${runningTitle}`}</Text>
       )}

@@ -6,7 +6,7 @@ import {createDeviceServices} from '@/device/createDeviceServices';
 import {name as appName} from '../../app.json';
 import {DevMenu} from './DevMenu';
 
-const deviceServices = createDeviceServices();
+const deviceServices = createDeviceServices(process.env.PLATEBOOK_SERVER_URL);
 
 function Root(): ReactElement {
   return <DevMenu services={deviceServices} />;

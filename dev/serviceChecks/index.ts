@@ -1,26 +1,32 @@
 import {billingChecks} from './billingChecks';
 import {clipboardChecks} from './clipboardChecks';
+import {cryptographyChecks} from './cryptographyChecks';
 import {fileSystemChecks} from './fileSystemChecks';
+import {imageProcessorChecks, textRecognizerChecks} from './imageChecks';
 import {createKeyValueStoreChecks} from './keyValueStoreChecks';
 import {runtimeChecks} from './runtimeChecks';
-import type {ServiceChecks} from './serviceCheck';
+import type {ServiceChecks, TitledServiceCheck} from './serviceCheck';
 import {sqlDriverChecks} from './sqlDriverChecks';
 
 /** `npm test` runs these against the Node services, and dev/phone against the device adapters. */
 const CHECKS_BY_SERVICE: Record<string, ServiceChecks> = {
   billing: billingChecks,
   clipboard: clipboardChecks,
+  cryptography: cryptographyChecks,
   fileSystem: fileSystemChecks,
+  imageProcessor: imageProcessorChecks,
   keyValueStore: createKeyValueStoreChecks('keyValueStore'),
   runtime: runtimeChecks,
   secretStore: createKeyValueStoreChecks('secretStore'),
   sqlDriver: sqlDriverChecks,
+  textRecognizer: textRecognizerChecks,
 };
 
-export const SERVICE_CHECKS = Object.entries(CHECKS_BY_SERVICE).flatMap(
-  ([serviceName, checks]) =>
-    Object.entries(checks).map(([title, check]) => ({
-      title: `${serviceName} ${title}`,
-      check,
-    })),
+export const SERVICE_CHECKS: TitledServiceCheck[] = Object.entries(
+  CHECKS_BY_SERVICE,
+).flatMap(([serviceName, checks]) =>
+  Object.entries(checks).map(([title, check]) => ({
+    title: `${serviceName} ${title}`,
+    check,
+  })),
 );

@@ -9,6 +9,11 @@ export type ServiceCheck = (
 /** The checks of one service, by title. They run in Jest and on Hermes, so they use neither's API. */
 export type ServiceChecks = Record<string, ServiceCheck>;
 
+export interface TitledServiceCheck {
+  title: string;
+  check: ServiceCheck;
+}
+
 export async function runServiceCheck(
   check: ServiceCheck,
   services: Services,
@@ -37,13 +42,13 @@ export async function assertRejects(
   promise: Promise<unknown>,
   messagePattern: RegExp,
 ): Promise<void> {
-  const outcome = await promise.then(
-    () => 'no rejection',
-    (error: unknown) => error,
-  );
-  if (!messagePattern.test(String(outcome))) {
-    throw new Error(
-      `Expected an error matching ${messagePattern}, received ${outcome}`,
-    );
+  try {
+    await promise;
+  } catch (error) {
+    if (messagePattern.test(String(error))) {
+      return;
+    }
+    throw error;
   }
+  throw new Error('Expected a rejection');
 }

@@ -38,7 +38,7 @@ export const deviceFilePicker: FilePicker = {
       throw new Error(errorMessage ?? `Image picker error: ${errorCode}`);
     }
     return assets.flatMap(({uri}) =>
-      uri ? {path: convertUriToPath(uri), takenAt: null} : [],
+      uri ? {path: convertUriToPath(uri)} : [],
     );
   },
 

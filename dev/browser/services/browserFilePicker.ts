@@ -11,7 +11,6 @@ export function createBrowserFilePicker(
       return Promise.all(
         files.slice(0, maxCount).map(async file => ({
           path: await fileSystem.writeTemporaryBlob(file, file.name),
-          takenAt: null,
         })),
       );
     },

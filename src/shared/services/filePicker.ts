@@ -5,11 +5,9 @@ export interface PickedDocument {
   mimeType: string | null;
 }
 
-/** A temporary copy, which the caller moves or removes. */
+/** A temporary copy with its EXIF data, which the caller moves or removes. */
 export interface PickedImage {
   path: string;
-  /** The capture time that the photo library reports, if any. */
-  takenAt: number | null;
 }
 
 export interface FilePicker {
