@@ -1,6 +1,6 @@
-import {type ChildProcess, fork} from 'node:child_process';
 import path from 'node:path';
 import type {Plugin, PreviewServer, ViteDevServer} from 'vite';
+import {forkServer, type ServerProcess} from '../server/forkServer.ts';
 
 const API_PATH = '/api';
 
@@ -13,10 +13,10 @@ export function createServerPlugin(): Plugin {
   const define = {
     'import.meta.env.SERVER_URL': JSON.stringify(hasDatabase ? API_PATH : ''),
   };
-  let serverProcess: ChildProcess | undefined;
+  let server: ServerProcess | undefined;
 
   function stopOnClose({httpServer}: ViteDevServer | PreviewServer): void {
-    httpServer?.once('close', () => serverProcess?.kill());
+    httpServer?.once('close', () => server?.childProcess.kill());
   }
 
   return {
@@ -32,21 +32,13 @@ export function createServerPlugin(): Plugin {
         return {define};
       }
 
-      serverProcess = fork(
+      server = await forkServer(
         path.join(import.meta.dirname, '../server/main.ts'),
-        {
-          execArgv: ['--import', 'tsx'],
-          env: {
-            LOG_LEVEL: 'warn',
-            ...process.env,
-            HOST: '127.0.0.1',
-            PORT: '0',
-          },
-        },
+        process.env,
       );
       const proxy = {
         [`${API_PATH}/`]: {
-          target: await waitForServerUrl(serverProcess),
+          target: server.url,
           rewrite: (url: string) => url.slice(API_PATH.length),
         },
       };
@@ -55,17 +47,4 @@ export function createServerPlugin(): Plugin {
     configureServer: stopOnClose,
     configurePreviewServer: stopOnClose,
   };
-}
-
-function waitForServerUrl(serverProcess: ChildProcess): Promise<string> {
-  return new Promise((resolve, reject) => {
-    serverProcess.once('message', url => resolve(String(url)));
-    serverProcess.once('exit', () =>
-      reject(
-        new Error(
-          'The server did not start. Correct DATABASE_URL, or unset it to use the in-memory backend.',
-        ),
-      ),
-    );
-  });
 }

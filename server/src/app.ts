@@ -1,4 +1,5 @@
 import {fastify, type FastifyInstance} from 'fastify';
+import {registerAddressRoute} from './address/addressRoute';
 import type {ServerContext} from './context';
 import {SECOND_MS} from './duration';
 import {HttpError} from './errors';
@@ -32,5 +33,6 @@ export async function createApp(
 
   registerHealthRoute(app, context);
   registerVehicleRoute(app, context);
+  registerAddressRoute(app, context);
   return app;
 }

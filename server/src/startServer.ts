@@ -1,4 +1,5 @@
 import closeWithGrace from 'close-with-grace';
+import {hasAddressData} from './address/hasAddressData';
 import {createApp} from './app';
 import type {ServerContext} from './context';
 import {SECOND_MS} from './duration';
@@ -16,7 +17,18 @@ export async function startServer(context: ServerContext): Promise<string> {
       'Vehicle checks are disabled. Set DVLA_API_KEY, the DVSA credentials, or both.',
     );
   }
+  if (!(await hasAddressData(pool))) {
+    app.log.warn(
+      'There is no address data. Run: npm run addresses:import -- PATH...',
+    );
+  }
 
+  // Otherwise a connection that was busy when shutdown began would stay alive and delay the exit.
+  app.addHook('onSend', async (_request, reply) => {
+    if (!app.server.listening) {
+      reply.header('Connection', 'close');
+    }
+  });
   closeWithGrace({delay: SHUTDOWN_TIMEOUT_MS, logger: false}, async ({err}) => {
     if (err) {
       app.log.fatal({err}, 'Uncaught error');

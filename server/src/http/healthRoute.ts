@@ -1,4 +1,5 @@
 import type {FastifyInstance} from 'fastify';
+import {hasAddressData} from '../address/hasAddressData';
 import type {ServerContext} from '../context';
 import {HttpError} from '../errors';
 
@@ -8,9 +9,9 @@ export function registerHealthRoute(
 ): void {
   app.get('/health', {logLevel: 'warn'}, async request => {
     try {
-      await pool.query('SELECT 1');
       return {
         status: 'ok',
+        hasAddressData: await hasAddressData(pool),
         registryProviders: registryProviders.map(provider => provider.name),
       };
     } catch (error) {

@@ -17,7 +17,7 @@ const vehicleSchema = object({
   manufactureDate: dateSchema,
   motTestDueDate: dateSchema,
   motTests: array(object({testResult: string(), expiryDate: dateSchema})),
-});
+}).test('hasAnyField', vehicle => Object.values(vehicle).some(Boolean));
 
 /** The Swedish locale formats a date as `YYYY-MM-DD`. */
 const londonDateFormat = new Intl.DateTimeFormat('sv-SE', {

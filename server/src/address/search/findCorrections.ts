@@ -1,0 +1,77 @@
+import type {Pool} from 'pg';
+import {getSpellingKeys, isOneEditApart} from '../spelling';
+
+const MAX_CORRECTION_COUNT = 24;
+
+/** Replaces `removedWords`, which start at `index`, with `insertedWords`. */
+interface Edit {
+  index: number;
+  removedWords: string[];
+  insertedWords: string[];
+}
+
+/** Returns the likeliest lists of known terms that differ from `words` by one typo. */
+export async function findCorrections(
+  pool: Pool,
+  words: string[],
+): Promise<string[][]> {
+  const spaceEdits = [...listJoinEdits(words), ...listSplitEdits(words)];
+  const placeCountByTerm = await findTerms(pool, [
+    ...words.flatMap(getSpellingKeys),
+    ...spaceEdits.flatMap(edit => edit.insertedWords),
+  ]);
+  const letterEdits = listLetterEdits(words, [...placeCountByTerm.keys()]);
+
+  const getLowestCount = (terms: string[]): number =>
+    Math.min(...terms.map(term => placeCountByTerm.get(term) ?? 0));
+
+  return [...letterEdits, ...spaceEdits]
+    .map(({index, removedWords, insertedWords}) => ({
+      terms: words.toSpliced(index, removedWords.length, ...insertedWords),
+      // A typo usually turns a common term into a rare or unknown one.
+      likelihood:
+        getLowestCount(insertedWords) / (getLowestCount(removedWords) + 1),
+    }))
+    .filter(({terms}) => getLowestCount(terms) > 0)
+    .sort((first, second) => second.likelihood - first.likelihood)
+    .slice(0, MAX_CORRECTION_COUNT)
+    .map(({terms}) => terms);
+}
+
+async function findTerms(
+  pool: Pool,
+  spellingKeys: string[],
+): Promise<Map<string, number>> {
+  const {rows} = await pool.query<[term: string, placeCount: number]>({
+    name: 'findTerms',
+    text: 'SELECT term, place_count FROM address.terms WHERE spelling_keys && $1',
+    values: [spellingKeys],
+    rowMode: 'array',
+  });
+  return new Map(rows);
+}
+
+function listLetterEdits(words: string[], terms: string[]): Edit[] {
+  return words.flatMap((word, index) =>
+    terms
+      .filter(term => isOneEditApart(word, term))
+      .map(term => ({index, removedWords: [word], insertedWords: [term]})),
+  );
+}
+
+function listJoinEdits(words: string[]): Edit[] {
+  return words.slice(1).map((_word, index) => {
+    const removedWords = words.slice(index, index + 2);
+    return {index, removedWords, insertedWords: [removedWords.join('')]};
+  });
+}
+
+function listSplitEdits(words: string[]): Edit[] {
+  return words.flatMap((word, index) =>
+    Array.from({length: word.length - 1}, (_value, offset) => ({
+      index,
+      removedWords: [word],
+      insertedWords: [word.slice(0, offset + 1), word.slice(offset + 1)],
+    })),
+  );
+}

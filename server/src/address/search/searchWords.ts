@@ -1,0 +1,27 @@
+import type {Pool} from 'pg';
+import type {AddressSuggestion} from '../../../../contract/address';
+import {splitWords} from '../words';
+import {findCorrections} from './findCorrections';
+import {findPlaces} from './findPlaces';
+import type {AddressQuery} from './parseQuery';
+import {rankPlaces} from './rankPlaces';
+
+export async function searchWords(
+  pool: Pool,
+  {houseNumber, text}: AddressQuery,
+): Promise<AddressSuggestion[]> {
+  const words = splitWords(text);
+  if (words.length === 0) {
+    return [];
+  }
+
+  // A leading number can also be part of a name, as in "247 Autos".
+  const wordLists = houseNumber
+    ? [[...splitWords(houseNumber), ...words], words]
+    : [words];
+  let matches = await findPlaces(pool, wordLists);
+  if (matches.length === 0) {
+    matches = await findPlaces(pool, await findCorrections(pool, words));
+  }
+  return rankPlaces(matches, houseNumber);
+}

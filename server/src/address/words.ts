@@ -1,0 +1,29 @@
+const STOP_WORDS = new Set(['and', 'limited', 'ltd', 'plc', 'the']);
+
+/** Abbreviations that are a prefix of their word, such as "ave", need no entry. */
+const CANONICAL_WORDS = new Map([
+  ['center', 'centre'],
+  ['ct', 'court'],
+  ['ctr', 'centre'],
+  ['gdns', 'gardens'],
+  ['ln', 'lane'],
+  ['pk', 'park'],
+  ['rd', 'road'],
+  ['saint', 'st'],
+]);
+
+/** Normalises both imported text and queries. Each word consists of `a-z` and `0-9` only. */
+export function splitWords(text: string): string[] {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\p{Mark}'‘’`]/gu, '')
+    .split(/[^a-z0-9]+/)
+    .filter(word => word !== '' && !STOP_WORDS.has(word))
+    .map(word => CANONICAL_WORDS.get(word) ?? word);
+}
+
+/** Equal for spellings of one name, such as "STOKE ON TRENT" and "Stoke-on-Trent". */
+export function getNameKey(name: string): string {
+  return splitWords(name).join(' ');
+}
