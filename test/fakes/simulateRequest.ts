@@ -1,7 +1,7 @@
 import {ApiError} from '@/shared/api/apiError';
 import type {ConditionsStore} from '../../dev/fakes/conditions';
 
-export const SLOW_RESPONSE_MS = 3000;
+const SLOW_RESPONSE_MS = 3000;
 
 /** Delays or rejects as `conditions` say. Every call to an in-memory backend starts with this. */
 export async function simulateRequest(

@@ -1,3 +1,4 @@
+import {importSampleAddresses} from '../../dev/server/importSampleAddresses';
 import {fakeRegistryProvider} from '../fakes/fakeRegistry';
 import {startTestServer} from '../support/testServer';
 
@@ -22,4 +23,13 @@ test('responds with 503 once the database is gone', async () => {
   const response = await app.inject('/health');
 
   expect(response.statusCode).toBe(503);
+});
+
+test('reports whether address data has been imported', async () => {
+  const {app, pool} = await startTestServer();
+  expect((await app.inject('/health')).json().hasAddressData).toBe(false);
+
+  await importSampleAddresses(pool);
+
+  expect((await app.inject('/health')).json().hasAddressData).toBe(true);
 });

@@ -17,11 +17,11 @@ interface TestServerOptions {
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 const databases: TestDatabase[] = [];
-const closeFunctions: (() => Promise<void>)[] = [];
+const closeFunctions = new Set<() => Promise<void>>();
 let template: Promise<TestDatabase> | undefined;
 
 afterAll(async () => {
-  await Promise.all(closeFunctions.map(close => close()));
+  await Promise.all([...closeFunctions].map(close => close()));
   for (const database of databases) {
     await database.drop();
   }
@@ -43,7 +43,7 @@ async function createTemplate(): Promise<TestDatabase> {
   return database;
 }
 
-async function createMigratedDatabase(): Promise<TestDatabase> {
+export async function createMigratedDatabase(): Promise<TestDatabase> {
   template ??= createTemplate();
   const database = await createTestDatabase((await template).name);
   databases.push(database);
@@ -66,10 +66,12 @@ export async function startTestServer(options: TestServerOptions = {}) {
     registryProviders:
       options.registryProviders ?? createRegistryProviders(config, pool),
   });
-  closeFunctions.push(async () => {
+  async function close() {
+    closeFunctions.delete(close);
     await app.close();
     await pool.end();
-  });
+  }
+  closeFunctions.add(close);
   const url = await app.listen({host: '127.0.0.1', port: 0});
-  return {app, config, database, logLines, pool, url};
+  return {app, close, config, database, logLines, pool, url};
 }
