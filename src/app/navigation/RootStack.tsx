@@ -6,6 +6,8 @@ import {LegEditorScreen} from '@/features/leg-editor/ui/LegEditorScreen';
 import {ExportLogScreen} from '@/features/pdf-export/ui/ExportLogScreen';
 import {LocationEditorScreen} from '@/features/saved-locations/ui/LocationEditorScreen';
 import {LocationPickerScreen} from '@/features/saved-locations/ui/LocationPickerScreen';
+import {PasteJobScreen} from '@/features/scanner/ui/PasteJobScreen';
+import {ScannerScreen} from '@/features/scanner/ui/ScannerScreen';
 import {UpgradeScreen} from '@/features/upgrade/ui/UpgradeScreen';
 import {JobDetailScreen} from '../screens/JobDetailScreen';
 import type {StackRoutes} from './routes';
@@ -31,6 +33,8 @@ export function RootStack(): ReactElement {
         name="LocationPicker"
         getComponent={() => LocationPickerScreen}
       />
+      <Stack.Screen name="PasteJob" getComponent={() => PasteJobScreen} />
+      <Stack.Screen name="Scanner" getComponent={() => ScannerScreen} />
       <Stack.Screen name="Upgrade" getComponent={() => UpgradeScreen} />
     </Stack.Navigator>
   );

@@ -3,7 +3,9 @@ import type {Address} from '@/entities/address/model/address';
 import type {SavedLocation} from '@/entities/address/model/savedLocation';
 import type {Stop} from '@/entities/job/model/job';
 import type {Leg} from '@/entities/leg/model/leg';
+import type {Acceptance} from '@/entities/reading/model/acceptance';
 import type {JobFormSource} from '@/features/job-form/model/jobFormSource';
+import type {ScanTarget} from '@/features/scanner/model/scanTarget';
 import type {UpgradeReason} from '@/features/upgrade/ui/UpgradeScreen';
 
 export type TabRoutes = {
@@ -21,10 +23,17 @@ export type StackRoutes = {
   JobForm: {
     source?: JobFormSource;
     pickedAddress?: {stop: Stop; address: Address};
+    acceptance?: Acceptance;
   };
-  LegEditor: {jobId: string; leg?: Leg};
+  LegEditor: {
+    jobId: string;
+    leg?: Leg;
+    scannedReceipt?: {filePath: string; acceptance: Acceptance};
+  };
   /** `address` prefills a new location. With `stop`, saving returns the location to the job form. */
   LocationEditor: {location?: SavedLocation; address?: Address; stop?: Stop};
   LocationPicker: {stop: Stop};
+  PasteJob: undefined;
+  Scanner: {target: ScanTarget};
   Upgrade: {reason?: UpgradeReason};
 };

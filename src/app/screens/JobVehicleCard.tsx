@@ -13,6 +13,7 @@ import {CheckSummary} from '@/entities/vehicle/ui/CheckSummary';
 import {Plate} from '@/entities/vehicle/ui/Plate';
 import {JobCheckButton} from '@/features/job-check/ui/JobCheckButton';
 import {StatusTimeline} from '@/features/job-status/ui/StatusTimeline';
+import {VehicleMatchButton} from '@/features/scanner/ui/VehicleMatchButton';
 import {useToday} from '@/shared/lib/useNow';
 
 export function JobVehicleCard({job}: {job: Job}): ReactElement {
@@ -36,6 +37,7 @@ export function JobVehicleCard({job}: {job: Job}): ReactElement {
       {!isJobFinished(job) && (
         <View className="-my-2 flex-row flex-wrap justify-between gap-x-4">
           <JobCheckButton job={job} />
+          <VehicleMatchButton vehicle={job} />
         </View>
       )}
     </Card>

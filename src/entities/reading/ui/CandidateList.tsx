@@ -8,10 +8,10 @@ import {CandidateRow, PlaceholderRow} from './CandidateRow';
 interface CandidateListProps {
   reading: Reading;
   tapped: readonly Candidate[];
-  /** Fixes the rows, so that none moves as `reading` changes. Defaults to the fields of `reading`. */
+  /** Fixes the rows, so that none moves as `reading` changes. Defaults to the fields that have a candidate. */
   fields?: readonly ReadingField[];
-  /** Shown in a row of `fields` that has no candidate. */
-  placeholder?: string;
+  /** True while a row of `fields` that has no candidate is still expected to get one. */
+  isSearching?: boolean;
   onPress(candidate: Candidate): void;
 }
 
@@ -19,8 +19,11 @@ interface CandidateListProps {
 export function CandidateList({
   reading,
   tapped,
-  fields = getKeys(FIELD_LABELS).filter(field => reading[field]),
-  placeholder = 'Not found',
+  fields = getKeys(FIELD_LABELS).filter(
+    field =>
+      reading[field] || tapped.some(candidate => candidate.field === field),
+  ),
+  isSearching = false,
   onPress,
 }: CandidateListProps): ReactElement {
   return (
@@ -31,7 +34,7 @@ export function CandidateList({
           label={FIELD_LABELS[field]}
           candidates={reading[field] ?? []}
           tappedCandidate={tapped.find(candidate => candidate.field === field)}
-          placeholder={placeholder}
+          placeholder={isSearching ? 'Looking…' : 'Not found'}
           onPress={onPress}
         />
       ))}

@@ -12,6 +12,7 @@ import {showToast} from '@/shared/ui/toast';
 import {type Action, useAction} from '@/shared/ui/useAction';
 import {selectAddress} from './addressInput';
 import {confirmJobNumber} from './confirmJobNumber';
+import {fillJobForm} from './fillJobForm';
 import {jobFormSchema} from './jobFormSchema';
 import {type JobFormValues, parseJobForm} from './jobFormValues';
 import {
@@ -65,6 +66,9 @@ export function useJobEditor({
 
   useRouteResult(params.pickedAddress, ({stop, address}) =>
     selectAddress(form, stop, address),
+  );
+  useRouteResult(params.acceptance, acceptance =>
+    fillJobForm(form, acceptance),
   );
 
   function writeJob(details: JobDetails): Promise<Job | null> {

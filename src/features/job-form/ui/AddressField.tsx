@@ -16,6 +16,7 @@ import type {JobForm} from '../model/jobFormValues';
 import {dedupeAddresses, findKnownAddresses} from '../model/knownAddresses';
 import type {RecentValues} from '../model/recentValues';
 import {useAddressLookup} from '../model/useAddressLookup';
+import {ScanFieldButton} from './ScanButtons';
 
 const MAX_SUGGESTION_COUNT = 6;
 
@@ -47,6 +48,7 @@ export function AddressField({
         isLabelHidden
         placeholder="Postcode or address"
         keyboard="name"
+        trailing={<ScanFieldButton field={`${stop}Postcode`} />}
         onChange={event => lookup.scheduleSearch(event.nativeEvent.text)}
         onBlur={lookup.cancelScheduledSearch}
       />

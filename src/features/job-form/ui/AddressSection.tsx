@@ -6,7 +6,9 @@ import {Button} from '@/components/ui/Button';
 import {summarizeAddress} from '@/entities/address/model/address';
 import {getLocationAddress} from '@/entities/address/model/savedLocation';
 import {type Stop, STOP_LABELS} from '@/entities/job/model/job';
+import {useAutofillWarning} from '@/entities/reading/model/autofill';
 import {ChipRow} from '@/shared/ui/ChipRow';
+import {Field} from '@/shared/ui/form/Field';
 import {ListRow} from '@/shared/ui/ListRow';
 import {Section} from '@/shared/ui/Section';
 import {editAddress, selectAddress} from '../model/addressInput';
@@ -33,6 +35,7 @@ export function AddressSection({
     control: form.control,
     name: `${stop}.selected`,
   });
+  const warning = useAutofillWarning(form, stop);
   const title = STOP_LABELS[stop];
 
   if (selectedAddress) {
@@ -46,7 +49,9 @@ export function AddressSection({
             onPress={() => editAddress(form, stop, selectedAddress)}
           />
         }>
-        <ListRow {...summarizeAddress(selectedAddress)} />
+        <Field warning={warning}>
+          <ListRow {...summarizeAddress(selectedAddress)} />
+        </Field>
         <SaveLocationButton form={form} stop={stop} />
       </Section>
     );

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {Text} from '@/components/ui/Text';
 import {findSimilarNames} from '@/entities/dictation/model/similarNames';
 import {DictationField} from '@/entities/dictation/ui/DictationField';
+import {useAutofillWarning} from '@/entities/reading/model/autofill';
 import {ChipRow} from '@/shared/ui/ChipRow';
 import {setFieldValue} from '@/shared/ui/form/setFieldValue';
 import type {JobForm} from '../model/jobFormValues';
@@ -17,6 +18,7 @@ export function CoordinatorField({
   form,
   recentNames,
 }: CoordinatorFieldProps): ReactElement {
+  const warning = useAutofillWarning(form, 'coordinatorName');
   return (
     <DictationField
       form={form}
@@ -24,6 +26,7 @@ export function CoordinatorField({
       nextName="tradePlate"
       label="Coordinator name"
       kind="name"
+      warning={warning}
       renderSuggestions={dictatedName =>
         dictatedName === null ? (
           <RecentNameChips

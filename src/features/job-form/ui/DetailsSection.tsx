@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {Controller} from 'react-hook-form';
 import {Text} from '@/components/ui/Text';
 import {DictationField} from '@/entities/dictation/ui/DictationField';
+import {useAutofillWarning} from '@/entities/reading/model/autofill';
 import {useSetting} from '@/entities/settings/model/settings';
 import {DateTimeField} from '@/shared/ui/form/DateTimeField';
 import {FieldRow} from '@/shared/ui/form/FieldRow';
@@ -20,6 +21,7 @@ export function DetailsSection({
   coordinatorNames,
 }: DetailsSectionProps): ReactElement {
   const driverIdPrefix = useSetting('driverIdPrefix');
+  const dateWarning = useAutofillWarning(form, 'scheduledDate');
   return (
     <Section title="Details">
       <CoordinatorField form={form} recentNames={coordinatorNames} />
@@ -54,6 +56,7 @@ export function DetailsSection({
             mode="date"
             label="Scheduled date"
             value={field.value}
+            warning={dateWarning}
             onChange={field.onChange}
             onClear={() => field.onChange(null)}
           />

@@ -1,24 +1,25 @@
 import type {ReactElement} from 'react';
 import {Card} from '@/components/ui/Card';
+import {AutofillTextField} from '@/entities/reading/ui/AutofillTextField';
 import {FieldRow} from '@/shared/ui/form/FieldRow';
-import {TextField} from '@/shared/ui/form/TextField';
 import type {JobForm} from '../model/jobFormValues';
 import {CheckButton} from './CheckButton';
 import {FormCheckSummary} from './FormCheckSummary';
 import {RegistrationField} from './RegistrationField';
+import {ScanFieldButton} from './ScanButtons';
 
 export function IdentifiersCard({form}: {form: JobForm}): ReactElement {
   return (
     <Card className="gap-3">
       <FieldRow>
-        <TextField
+        <AutofillTextField
           form={form}
           name="jobNumber"
           nextName="authCode"
           label="Job number"
           keyboard="code"
         />
-        <TextField
+        <AutofillTextField
           form={form}
           name="authCode"
           nextName="reg"
@@ -30,12 +31,13 @@ export function IdentifiersCard({form}: {form: JobForm}): ReactElement {
         <CheckButton form={form} />
       </RegistrationField>
       <FormCheckSummary form={form} />
-      <TextField
+      <AutofillTextField
         form={form}
         name="vin"
         nextName="pickup.text"
         label="VIN"
         keyboard="code"
+        trailing={<ScanFieldButton field="vin" />}
       />
     </Card>
   );

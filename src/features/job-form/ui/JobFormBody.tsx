@@ -1,4 +1,5 @@
 import {type ReactElement, useState} from 'react';
+import {View} from 'react-native';
 import {Button} from '@/components/ui/Button';
 import {DiscardGuard} from '@/shared/ui/form/DiscardGuard';
 import {ScrollBody} from '@/shared/ui/ScrollBody';
@@ -12,6 +13,7 @@ import {AddressSection} from './AddressSection';
 import {DetailsSection} from './DetailsSection';
 import {IdentifiersCard} from './IdentifiersCard';
 import {PaySection} from './PaySection';
+import {ScanJobSheetButton} from './ScanButtons';
 import {VehicleSection} from './VehicleSection';
 
 interface JobFormBodyProps {
@@ -39,6 +41,9 @@ export function JobFormBody({
           onPress={save.run}
         />
       }>
+      <View className="flex-row flex-wrap gap-2">
+        <ScanJobSheetButton />
+      </View>
       <IdentifiersCard form={form} />
       <AddressSection form={form} stop="pickup" recentValues={recentValues} />
       <AddressSection form={form} stop="dropoff" recentValues={recentValues} />

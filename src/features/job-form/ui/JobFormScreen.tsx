@@ -5,6 +5,7 @@ import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
 import {loadRecentValues} from '../model/recentValues';
 import {JobFormBody} from './JobFormBody';
+import {PasteJobButton} from './ScanButtons';
 
 export function JobFormScreen({route}: ScreenProps<'JobForm'>): ReactElement {
   const {source = {type: 'new'}} = route.params;
@@ -17,7 +18,10 @@ export function JobFormScreen({route}: ScreenProps<'JobForm'>): ReactElement {
     (source.type === 'unsaved' && source.snapshot.mode === 'edit');
 
   return (
-    <Screen title={isEditing ? 'Edit Job' : 'New Job'} dismissButton="close">
+    <Screen
+      title={isEditing ? 'Edit Job' : 'New Job'}
+      dismissButton="close"
+      headerActions={<PasteJobButton />}>
       <QueryView query={recentValuesQuery}>
         {recentValues => (
           <JobFormBody source={source} recentValues={recentValues} />

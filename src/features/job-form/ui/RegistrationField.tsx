@@ -2,11 +2,13 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {useTheme} from '@/components/ui/theme/ThemeProvider';
 import {PLATE_FONT_FAMILY} from '@/components/ui/theme/tokens';
+import {useAutofillWarning} from '@/entities/reading/model/autofill';
 import {Field} from '@/shared/ui/form/Field';
 import {KEYBOARDS} from '@/shared/ui/form/keyboards';
 import {useTextField} from '@/shared/ui/form/useTextField';
 import {formatRegistration, parseRegistration} from '@contract/registration';
 import type {JobForm} from '../model/jobFormValues';
+import {ScanFieldButton} from './ScanButtons';
 
 interface RegistrationFieldProps {
   form: JobForm;
@@ -25,6 +27,7 @@ export function RegistrationField({
     name: 'reg',
     nextName: 'vin',
   });
+  const warning = useAutofillWarning(form, 'reg');
 
   // On blur and not per keystroke, because rewriting the text breaks Android keyboards' composition.
   function formatInput(): void {
@@ -35,7 +38,7 @@ export function RegistrationField({
   }
 
   return (
-    <Field label="Registration" error={error}>
+    <Field label="Registration" error={error} warning={warning}>
       <View className="flex-row flex-wrap gap-2">
         <View
           className={`shrink grow-[100] basis-52 flex-row items-center rounded-lg bg-plate ${error ? 'border-2 border-danger' : 'border border-on-plate'}`}>
@@ -51,6 +54,7 @@ export function RegistrationField({
             {...inputProps}
             onBlur={formatInput}
           />
+          <ScanFieldButton field="reg" />
         </View>
         {children}
       </View>

@@ -18,6 +18,7 @@ import {
   type LegFormValues,
   parseLegForm,
 } from './legForm';
+import {useScannedReceipt} from './useScannedReceipt';
 
 interface LegEditor {
   editor: EditorForm<LegFormValues>;
@@ -35,6 +36,7 @@ export function useLegEditor(initialDetails: LegDetails): LegEditor {
     createLegFormSchema(distanceUnit),
     leg ? initialValues : markAsDefaults(initialValues),
   );
+  useScannedReceipt(editor.form);
 
   function closeEditor(): void {
     editor.isFinishedRef.current = true;

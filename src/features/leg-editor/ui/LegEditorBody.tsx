@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {Controller} from 'react-hook-form';
+import {View} from 'react-native';
 import {Button} from '@/components/ui/Button';
 import {Card} from '@/components/ui/Card';
 import {DictationField} from '@/entities/dictation/ui/DictationField';
@@ -15,10 +16,11 @@ import {ChoiceField} from '@/shared/ui/form/ChoiceField';
 import {DateTimeField} from '@/shared/ui/form/DateTimeField';
 import {DiscardGuard} from '@/shared/ui/form/DiscardGuard';
 import {FieldRow} from '@/shared/ui/form/FieldRow';
-import {MoneyField} from '@/shared/ui/form/MoneyField';
 import {TextField} from '@/shared/ui/form/TextField';
 import {ScrollBody} from '@/shared/ui/ScrollBody';
 import {useLegEditor} from '../model/useLegEditor';
+import {CostField} from './CostField';
+import {ReceiptField} from './ReceiptField';
 
 interface LegEditorBodyProps {
   initialDetails: LegDetails;
@@ -45,6 +47,9 @@ export function LegEditorBody({
           onPress={save.run}
         />
       }>
+      <View className="flex-row flex-wrap gap-2">
+        <ReceiptField form={form} />
+      </View>
       <Card className="gap-3">
         <Controller
           control={form.control}
@@ -76,13 +81,7 @@ export function LegEditorBody({
           />
         </FieldRow>
         <FieldRow>
-          <MoneyField
-            form={form}
-            name="cost"
-            nextName="distance"
-            label="Cost"
-            placeholder="0.00"
-          />
+          <CostField form={form} />
           <TextField
             form={form}
             name="distance"

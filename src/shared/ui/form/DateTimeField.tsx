@@ -34,6 +34,7 @@ interface DateTimeFieldProps {
   /** `YYYY-MM-DD` or `HH:mm`, by `mode`. */
   value: string | null;
   error?: string;
+  warning?: string;
   onChange(value: string): void;
   /** Makes the field optional. */
   onClear?(): void;
@@ -44,6 +45,7 @@ export function DateTimeField({
   label,
   value,
   error,
+  warning,
   onChange,
   onClear,
 }: DateTimeFieldProps): ReactElement {
@@ -53,7 +55,7 @@ export function DateTimeField({
   const displayText = value ? formatValue(value) : placeholder;
 
   return (
-    <Field label={label} error={error}>
+    <Field label={label} error={error} warning={warning}>
       <View
         className={`flex-row items-center rounded-xl border bg-surface ${error ? 'border-danger' : 'border-outline'}`}>
         <Pressable

@@ -1,0 +1,38 @@
+import type {ReadingField} from '@/entities/reading/model/candidate';
+import type {ScanMode} from '@/entities/reading/model/readScan';
+import type {Vehicle} from '@/entities/vehicle/model/vehicle';
+
+export type ScannableField = Extract<
+  ReadingField,
+  'reg' | 'vin' | 'pickupPostcode' | 'dropoffPostcode'
+>;
+
+/** What the Scanner is opened for, which decides its modes and where its result goes. */
+export type ScanTarget =
+  | {type: 'job'}
+  | {type: 'field'; field: ScannableField}
+  | {type: 'receipt'; jobId: string}
+  | {type: 'vehicleMatch'; vehicle: Pick<Vehicle, 'reg' | 'vin'>};
+
+interface ScannerConfig {
+  title: string;
+  /** The first is the initial mode. */
+  modes: [ScanMode, ...ScanMode[]];
+}
+
+const CONFIGS: Record<
+  Exclude<ScanTarget['type'], 'field'> | ScannableField,
+  ScannerConfig
+> = {
+  job: {title: 'Scan', modes: ['document', 'windscreen', 'receipt']},
+  reg: {title: 'Scan registration', modes: ['windscreen', 'document']},
+  vin: {title: 'Scan VIN', modes: ['windscreen', 'document']},
+  pickupPostcode: {title: 'Scan pickup', modes: ['document']},
+  dropoffPostcode: {title: 'Scan drop-off', modes: ['document']},
+  receipt: {title: 'Scan receipt', modes: ['receipt']},
+  vehicleMatch: {title: 'Right car?', modes: ['windscreen']},
+};
+
+export function getScannerConfig(target: ScanTarget): ScannerConfig {
+  return CONFIGS[target.type === 'field' ? target.field : target.type];
+}
