@@ -4,6 +4,7 @@ import {cryptographyChecks} from './cryptographyChecks';
 import {fileSystemChecks} from './fileSystemChecks';
 import {imageProcessorChecks, textRecognizerChecks} from './imageChecks';
 import {createKeyValueStoreChecks} from './keyValueStoreChecks';
+import {pdfPrinterChecks} from './pdfPrinterChecks';
 import {runtimeChecks} from './runtimeChecks';
 import type {ServiceChecks, TitledServiceCheck} from './serviceCheck';
 import {sqlDriverChecks} from './sqlDriverChecks';
@@ -16,6 +17,7 @@ const CHECKS_BY_SERVICE: Record<string, ServiceChecks> = {
   fileSystem: fileSystemChecks,
   imageProcessor: imageProcessorChecks,
   keyValueStore: createKeyValueStoreChecks('keyValueStore'),
+  pdfPrinter: pdfPrinterChecks,
   runtime: runtimeChecks,
   secretStore: createKeyValueStoreChecks('secretStore'),
   sqlDriver: sqlDriverChecks,
