@@ -1,9 +1,16 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {AboutScreen} from '@/features/about/ui/AboutScreen';
+import {DamagePhotoScreen} from '@/features/handover/ui/DamagePhotoScreen';
+import {HandoverScreen} from '@/features/handover/ui/HandoverScreen';
+import {SignatureScreen} from '@/features/handover/ui/SignatureScreen';
+import {WalkRoundScreen} from '@/features/handover/ui/WalkRoundScreen';
 import {JobFormScreen} from '@/features/job-form/ui/JobFormScreen';
 import {LegEditorScreen} from '@/features/leg-editor/ui/LegEditorScreen';
 import {ExportLogScreen} from '@/features/pdf-export/ui/ExportLogScreen';
+import {PhotoCaptureScreen} from '@/features/photos/ui/PhotoCaptureScreen';
+import {PhotoEditorScreen} from '@/features/photos/ui/PhotoEditorScreen';
+import {PhotoGridScreen} from '@/features/photos/ui/PhotoGridScreen';
 import {LocationEditorScreen} from '@/features/saved-locations/ui/LocationEditorScreen';
 import {LocationPickerScreen} from '@/features/saved-locations/ui/LocationPickerScreen';
 import {PasteJobScreen} from '@/features/scanner/ui/PasteJobScreen';
@@ -22,6 +29,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
       <Stack.Screen name="About" getComponent={() => AboutScreen} />
       <Stack.Screen name="ExportLog" getComponent={() => ExportLogScreen} />
+      <Stack.Screen name="DamagePhoto" getComponent={() => DamagePhotoScreen} />
+      <Stack.Screen name="Handover" getComponent={() => HandoverScreen} />
       <Stack.Screen name="JobDetail" getComponent={() => JobDetailScreen} />
       <Stack.Screen name="JobForm" getComponent={() => JobFormScreen} />
       <Stack.Screen name="LegEditor" getComponent={() => LegEditorScreen} />
@@ -35,7 +44,20 @@ export function RootStack(): ReactElement {
       />
       <Stack.Screen name="PasteJob" getComponent={() => PasteJobScreen} />
       <Stack.Screen name="Scanner" getComponent={() => ScannerScreen} />
+      <Stack.Screen
+        name="PhotoCapture"
+        getComponent={() => PhotoCaptureScreen}
+      />
+      <Stack.Screen name="PhotoEditor" getComponent={() => PhotoEditorScreen} />
+      <Stack.Screen name="PhotoGrid" getComponent={() => PhotoGridScreen} />
+      <Stack.Screen
+        name="Signature"
+        getComponent={() => SignatureScreen}
+        // A stroke to the right would otherwise start iOS's back gesture.
+        options={{gestureEnabled: false}}
+      />
       <Stack.Screen name="Upgrade" getComponent={() => UpgradeScreen} />
+      <Stack.Screen name="WalkRound" getComponent={() => WalkRoundScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,8 +1,11 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {Address} from '@/entities/address/model/address';
 import type {SavedLocation} from '@/entities/address/model/savedLocation';
-import type {Stop} from '@/entities/job/model/job';
+import type {NumberedMark} from '@/entities/handover/model/damage';
+import type {Shot} from '@/entities/handover/model/photoSlots';
+import type {Job, Stop} from '@/entities/job/model/job';
 import type {Leg} from '@/entities/leg/model/leg';
+import type {Photo, PhotoCategory} from '@/entities/photo/model/photo';
 import type {Acceptance} from '@/entities/reading/model/acceptance';
 import type {JobFormSource} from '@/features/job-form/model/jobFormSource';
 import type {ScanTarget} from '@/features/scanner/model/scanTarget';
@@ -19,6 +22,8 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   About: undefined;
   ExportLog: undefined;
+  DamagePhoto: {jobId: string; mark: NumberedMark};
+  Handover: {jobId: string; stop: Stop};
   JobDetail: {jobId: string};
   JobForm: {
     source?: JobFormSource;
@@ -35,5 +40,10 @@ export type StackRoutes = {
   LocationPicker: {stop: Stop};
   PasteJob: undefined;
   Scanner: {target: ScanTarget};
+  PhotoCapture: {jobId: string; category: PhotoCategory};
+  PhotoEditor: {photo: Photo};
+  PhotoGrid: {job: Job};
+  Signature: {jobId: string; stop: Stop};
   Upgrade: {reason?: UpgradeReason};
+  WalkRound: {jobId: string; stop: Stop; shot?: Shot};
 };

@@ -5,9 +5,11 @@ import {useJob} from '@/entities/job/model/useJob';
 import {JobDetailsCard} from '@/entities/job/ui/JobDetailsCard';
 import {JobPayCard} from '@/entities/job/ui/JobPayCard';
 import {JobRouteCard} from '@/entities/job/ui/JobRouteCard';
+import {HandoverSection} from '@/features/handover/ui/HandoverSection';
 import {NextStatusButton} from '@/features/job-status/ui/NextStatusButton';
 import {LegsSection} from '@/features/leg-list/ui/LegsSection';
 import {ExportJobButton} from '@/features/pdf-export/ui/ExportJobButton';
+import {PhotosSection} from '@/features/photos/ui/PhotosSection';
 import type {ScreenProps} from '@/shared/lib/navigation';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
@@ -57,6 +59,8 @@ export function JobDetailScreen({
         }>
         <JobVehicleCard job={job} />
         <JobRouteCard job={job} onAddAddress={openEditor} />
+        <PhotosSection job={job} />
+        <HandoverSection jobId={job.id} />
         <LegsSection jobId={job.id} />
         <JobPayCard job={job} />
         <JobDetailsCard job={job} />

@@ -12,6 +12,7 @@ import {describeVehicle} from '@/entities/vehicle/model/vehicle';
 import {CheckSummary} from '@/entities/vehicle/ui/CheckSummary';
 import {Plate} from '@/entities/vehicle/ui/Plate';
 import {JobCheckButton} from '@/features/job-check/ui/JobCheckButton';
+import {CancelReasonField} from '@/features/job-status/ui/CancelReasonField';
 import {StatusTimeline} from '@/features/job-status/ui/StatusTimeline';
 import {VehicleMatchButton} from '@/features/scanner/ui/VehicleMatchButton';
 import {useToday} from '@/shared/lib/useNow';
@@ -34,6 +35,7 @@ export function JobVehicleCard({job}: {job: Job}): ReactElement {
         />
       )}
       <StatusTimeline job={job} />
+      <CancelReasonField job={job} />
       {!isJobFinished(job) && (
         <View className="-my-2 flex-row flex-wrap justify-between gap-x-4">
           <JobCheckButton job={job} />

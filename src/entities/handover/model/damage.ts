@@ -14,6 +14,11 @@ export const DAMAGE_KIND_LABELS = {
   other: 'Other damage',
 };
 
+export const NO_DAMAGE_TEXT: Record<Stop, string> = {
+  pickup: 'No damage marked.',
+  dropoff: 'No new damage marked.',
+};
+
 export const SIDE_LABELS = {nearside: 'Nearside', offside: 'Offside'};
 
 const PART_LABELS = {

@@ -15,7 +15,6 @@ import {
   type SignOff,
 } from './handover';
 import {listMissingShots, SHOTS} from './photoSlots';
-import {getOdometerDifference} from './readings';
 
 export interface RecordField {
   label: string;
@@ -74,14 +73,14 @@ export function describeWaitingTime(evidence: Evidence, stop: Stop): string {
 }
 
 export function describeDistanceDriven(
-  handover: Handover,
+  {pickup, dropoff}: Handover,
   unit: DistanceUnit,
 ): RecordField {
   const label = unit === 'mi' ? 'Miles driven' : 'Distance driven';
-  const miles = getOdometerDifference(handover);
-  if (miles === null) {
+  if (pickup.odometerMiles === null || dropoff.odometerMiles === null) {
     return {label, value: ''};
   }
+  const miles = dropoff.odometerMiles - pickup.odometerMiles;
   return {
     label,
     value:

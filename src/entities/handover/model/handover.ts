@@ -4,8 +4,6 @@ import type {Photo} from '@/entities/photo/model/photo';
 import {getKeys} from '@/shared/lib/object';
 import type {DamageMark} from './damage';
 
-export const BODY_TYPE_LABELS = {car: 'Car', van: 'Van'};
-
 export const FUEL_LEVEL_LABELS = {
   reserve: 'Low',
   quarter: '¼',
@@ -34,7 +32,7 @@ export const CONDITION_LABELS = {wet: 'Wet', dark: 'Dark', dirty: 'Dirty'};
 
 export const STOPS = getKeys(STOP_LABELS);
 
-export type BodyType = keyof typeof BODY_TYPE_LABELS;
+export type BodyType = 'car' | 'van';
 
 export interface Signature {
   type: 'signed';

@@ -1,5 +1,9 @@
 import {formatNumber, parseDecimalDigits} from '@/shared/lib/decimal';
-import {convertToMiles, type DistanceUnit} from '@/shared/lib/distance';
+import {
+  convertToMiles,
+  type DistanceUnit,
+  formatDistance,
+} from '@/shared/lib/distance';
 import {UserFacingError} from '@/shared/lib/errors';
 import type {Handover} from './handover';
 
@@ -17,14 +21,19 @@ export function parseChargePercent(text: string): number | null {
   return parseWholeNumber(text.replace(/%\s*$/, ''), MAX_CHARGE_PERCENT);
 }
 
-/** Null unless both readings exist. Negative if the drop-off reading is the lower. */
-export function getOdometerDifference({
-  pickup,
-  dropoff,
-}: Handover): number | null {
-  return pickup.odometerMiles === null || dropoff.odometerMiles === null
-    ? null
-    : dropoff.odometerMiles - pickup.odometerMiles;
+/** Returns a warning if the drop-off reading is lower than the pickup reading. */
+export function describeLowerReading(
+  {pickup, dropoff}: Handover,
+  unit: DistanceUnit,
+): string | undefined {
+  if (
+    pickup.odometerMiles === null ||
+    dropoff.odometerMiles === null ||
+    dropoff.odometerMiles >= pickup.odometerMiles
+  ) {
+    return undefined;
+  }
+  return `The drop-off reading (${formatDistance(dropoff.odometerMiles, unit)}) is lower than the pickup reading (${formatDistance(pickup.odometerMiles, unit)}).`;
 }
 
 function parseWholeNumber(text: string, maxValue: number): number | null {

@@ -4,6 +4,7 @@ import {type Evidence, type Handover, mergeRecord, STOPS} from './handover';
 import {listRecordPhotos} from './photoSlots';
 
 export const SIGNATURE_SIZE = {width: 600, height: 280};
+export const SIGNATURE_STROKE_WIDTH = 5;
 
 /**
  * Everything that a signature at `stop` covers. Stored signatures are compared with this output,

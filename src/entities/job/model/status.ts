@@ -20,9 +20,19 @@ export const STATUS_TIME_LABELS: Record<TimedStatus, string> = {
   cancelled: 'Cancelled',
 };
 
+export const CANCEL_REASON_LABELS = {
+  nonRunner: 'Non-runner',
+  notReleased: 'Not released',
+  notRoadworthy: 'Not roadworthy',
+};
+
+export type CancelReason = keyof typeof CANCEL_REASON_LABELS;
+
 export interface StatusTime {
   at: number;
   isCorrected: boolean;
+  /** Only a cancellation can have one. */
+  reason?: CancelReason;
 }
 
 export type StatusTimes = Partial<Record<TimedStatus, StatusTime>>;

@@ -1,6 +1,7 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {useEffect} from 'react';
-import type {Job, JobDetails} from '@/entities/job/model/job';
+import {commitEvidenceChange} from '@/entities/handover/model/commitEvidenceChange';
+import type {JobDetails} from '@/entities/job/model/job';
 import {createJob, updateJob} from '@/entities/job/model/jobRepository';
 import {useIsPro} from '@/entities/subscription/model/useIsPro';
 import {useDatabase} from '@/shared/db/useDatabaseQuery';
@@ -71,10 +72,28 @@ export function useJobEditor({
     fillJobForm(form, acceptance),
   );
 
-  function writeJob(details: JobDetails): Promise<Job | null> {
-    return mode === 'create'
-      ? createJob(database, {id: jobId, details, now: clock.now(), isPro})
-      : updateJob(database, jobId, clock.now(), () => details);
+  /** Resolves to whether the job was written. */
+  async function writeJob(
+    values: JobFormValues,
+    details: JobDetails,
+  ): Promise<boolean> {
+    if (mode === 'edit') {
+      return commitEvidenceChange(database, jobId, {
+        preview: ({job}) => ({job: {...job, ...details}}),
+        commit: () => updateJob(database, jobId, clock.now(), () => details),
+      });
+    }
+    const job = await createJob(database, {
+      id: jobId,
+      details,
+      now: clock.now(),
+      isPro,
+    });
+    if (!job) {
+      await storeUnsavedForm(keyValueStore, {mode, jobId, values});
+      navigation.navigate('Upgrade', {reason: 'monthlyLimit'});
+    }
+    return job !== null;
   }
 
   async function saveJob(values: JobFormValues): Promise<void> {
@@ -82,15 +101,12 @@ export function useJobEditor({
     if (!(await confirmJobNumber(database, jobId, details.jobNumber))) {
       return;
     }
-    const job = await writeJob(details);
-    if (!job) {
-      await storeUnsavedForm(keyValueStore, {mode, jobId, values});
-      navigation.navigate('Upgrade', {reason: 'monthlyLimit'});
+    if (!(await writeJob(values, details))) {
       return;
     }
     isFinishedRef.current = true;
     await clearUnsavedForm(keyValueStore);
-    showToast({message: `${job.jobNumber} saved`});
+    showToast({message: `${details.jobNumber} saved`});
     if (mode === 'create') {
       navigation.popTo('Tabs', {screen: 'Jobs', params: {createdJobId: jobId}});
     } else {

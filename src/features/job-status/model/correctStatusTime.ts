@@ -47,5 +47,8 @@ export function correctStatusTime(
       );
     }
   });
-  return {...statusTimes, [status]: {at: timestamp, isCorrected: true}};
+  return {
+    ...statusTimes,
+    [status]: {...currentTime, at: timestamp, isCorrected: true},
+  };
 }

@@ -9,7 +9,9 @@ import {
   STATUS_TIME_LABELS,
   type TimedStatus,
 } from '@/entities/job/model/status';
+import {useSetting} from '@/entities/settings/model/settings';
 import {useDatabase} from '@/shared/db/useDatabaseQuery';
+import {formatDistance} from '@/shared/lib/distance';
 import {formatShortDateTime} from '@/shared/lib/londonTime';
 import {useToday} from '@/shared/lib/useNow';
 import {useServices} from '@/shared/services/services';
@@ -22,12 +24,18 @@ const MIN_STEP_WIDTH = 72;
 interface TimelineStepProps {
   job: Job;
   status: TimedStatus;
+  odometerMiles: number | null;
 }
 
 /** One status with its time. Tapping a completed step corrects the time. */
-export function TimelineStep({job, status}: TimelineStepProps): ReactElement {
+export function TimelineStep({
+  job,
+  status,
+  odometerMiles,
+}: TimelineStepProps): ReactElement {
   const database = useDatabase();
   const {clock} = useServices();
+  const distanceUnit = useSetting('distanceUnit');
   const today = useToday();
   const flexBasis = useScaledSize(MIN_STEP_WIDTH);
   const sheet = useDisclosure();
@@ -69,6 +77,11 @@ export function TimelineStep({job, status}: TimelineStepProps): ReactElement {
         {time.isCorrected && (
           <Text variant="caption" color="muted">
             Corrected
+          </Text>
+        )}
+        {odometerMiles !== null && (
+          <Text variant="caption">
+            {formatDistance(odometerMiles, distanceUnit)}
           </Text>
         )}
       </Pressable>

@@ -1,13 +1,12 @@
 import type {VehiclePart} from '../damage';
 import {type Bounds, buildCirclePath, type Point} from '../geometry';
 
-/** In painting order. */
-export const LAYERS = ['tyres', 'body', 'glass', 'details'] as const;
-
-export type Layer = (typeof LAYERS)[number];
-
 /** One view of a vehicle: SVG path data for each layer, in the view's own coordinates. */
-export interface Drawing extends Record<Layer, string> {
+export interface Drawing {
+  tyres: string;
+  body: string;
+  glass: string;
+  details: string;
   /** Where zones overlap, the first one applies. */
   zones: [VehiclePart, Bounds][];
 }

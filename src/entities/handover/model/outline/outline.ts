@@ -2,13 +2,10 @@ import {dedupeBy} from '@/shared/lib/array';
 import {
   type DamageLocation,
   describeLocation,
-  type NumberedMark,
-  SIDE_LABELS,
   type VehicleSide,
 } from '../damage';
 import {
   type Bounds,
-  buildCirclePath,
   clampPoint,
   getCenter,
   getDistance,
@@ -16,14 +13,13 @@ import {
 } from '../geometry';
 import type {BodyType} from '../handover';
 import {CAR_DRAWINGS} from './carDrawings';
-import {type Layer, LAYERS, type VehicleDrawings} from './drawing';
+import type {VehicleDrawings} from './drawing';
 import {VAN_DRAWINGS} from './vanDrawings';
 
 /** Stored marks are in these coordinates, so the layout of the views must not change. */
 export const OUTLINE_SIZE = {width: 340, height: 336};
 
-const MARK_RADIUS = 11;
-const DRAWINGS = {car: CAR_DRAWINGS, van: VAN_DRAWINGS};
+export const DRAWINGS = {car: CAR_DRAWINGS, van: VAN_DRAWINGS};
 
 interface OutlineView {
   drawing: keyof VehicleDrawings;
@@ -33,7 +29,7 @@ interface OutlineView {
   scaleX: 1 | -1;
 }
 
-const VIEWS: OutlineView[] = [
+export const VIEWS: OutlineView[] = [
   {drawing: 'top', side: null, origin: {x: 98, y: 242}, scaleX: 1},
   {drawing: 'front', side: null, origin: {x: 2, y: 242}, scaleX: 1},
   {drawing: 'rear', side: null, origin: {x: 250, y: 242}, scaleX: 1},
@@ -41,42 +37,8 @@ const VIEWS: OutlineView[] = [
   {drawing: 'side', side: 'offside', origin: {x: 340, y: 126}, scaleX: -1},
 ];
 
-/** Each point is the middle of the text's baseline. */
-export const OUTLINE_LABELS = [
-  {text: SIDE_LABELS.nearside, x: 168, y: 112},
-  {text: `${SIDE_LABELS.offside} (driver)`, x: 172, y: 230},
-  {text: 'Front', x: 46, y: 331},
-  {text: 'Top', x: 170, y: 331},
-  {text: 'Rear', x: 294, y: 331},
-];
-
-export interface OutlinePath {
-  layer: Layer;
-  pathData: string;
-  transform: string;
-}
-
 interface Zone extends Pick<DamageLocation, 'side' | 'part'> {
   bounds: Bounds;
-}
-
-/** The paths that both the screen and the PDF draw, in painting order. */
-export function listOutlinePaths(bodyType: BodyType): OutlinePath[] {
-  return VIEWS.flatMap(({drawing, origin, scaleX}) =>
-    LAYERS.map(layer => ({
-      layer,
-      pathData: DRAWINGS[bodyType][drawing][layer],
-      transform: `translate(${origin.x} ${origin.y}) scale(${scaleX} 1)`,
-    })),
-  );
-}
-
-/** New damage is a diamond, so that it differs from a pickup's circle without colour. */
-export function buildMarkPath(mark: NumberedMark): string {
-  const radius = MARK_RADIUS + 3;
-  return mark.stop === 'pickup'
-    ? buildCirclePath(mark, MARK_RADIUS)
-    : `M${mark.x} ${mark.y - radius}l${radius} ${radius} ${-radius} ${radius} ${-radius} ${-radius}Z`;
 }
 
 /** A `point` beside the vehicle moves to the nearest part. */
