@@ -1,10 +1,18 @@
 import namecase from 'namecase';
 import {TEXT_LIMITS} from '@/shared/lib/textLimits';
+import {findCorrectionEnd, matchWithCorrections} from './corrections';
 import {parseNumberWord} from './numberWords';
-import {createWordSet, matchCorrection, STOP_WORDS} from './phrases';
-import {type Match, skipWords, type Token, tokenizeTranscript} from './tokens';
+import {createWordSet, STOP_WORDS} from './phrases';
+import {
+  getWord,
+  type Match,
+  skipWords,
+  type Token,
+  tokenizeTranscript,
+} from './tokens';
 
 const MAX_NAME_WORD_COUNT = 5;
+const CONTRACTION_PATTERN = /(?:n't|'ll|'ve|'re|'d)$/;
 const NAME_WORD_PATTERN = /^\p{L}[\p{L}\p{M}'.-]*$/u;
 
 /** The words of "the coordinator's name is" and "I spoke to a lady called". */
@@ -12,34 +20,47 @@ const INTRODUCTION_WORDS = new Set([
   ...STOP_WORDS,
   ...createWordSet(`
     coordinator coordinator's coordinators co-ordinator co-ordinator's co ordinator controller contact
-    name name's names named called spoke speak speaking talk talked ask booked job lady bloke chap
+    name name's names named called spoke speak speaking talk talked ask booked job lady woman guy bloke chap down write car vehicle
   `),
 ]);
 
-/** Reads the name in a phrase such as "it's dave o'brien". After a correction, the last name wins. */
+const WORDS_BEFORE_NAME = createWordSet(
+  "is it's its was be called named that's name's",
+);
+
+/** Reads the name in a phrase such as "it's dave o'brien". */
 export function readSpokenName(transcript: string): string | null {
   const tokens = tokenizeTranscript(transcript);
-  const correctionEndIndexes = tokens.flatMap(
-    (_token, index) => matchCorrection(tokens, index)?.endIndex ?? [],
+  const introducedIndex = tokens.findIndex(
+    (token, index) =>
+      WORDS_BEFORE_NAME.has(getWord(tokens, index - 1)) && isNameWord(token),
   );
-  let name: string | null = null;
-  let nameIndex = 0;
-  for (const startIndex of [0, ...correctionEndIndexes]) {
-    nameIndex = skipWords(
-      tokens,
-      Math.max(startIndex, nameIndex),
-      INTRODUCTION_WORDS,
-    );
-    name = matchName(tokens, nameIndex)?.value ?? name;
-  }
-  return name;
+  const startIndex =
+    introducedIndex >= 0
+      ? introducedIndex
+      : skipWords(
+          tokens,
+          findCorrectionEnd(tokens, 0) ?? 0,
+          INTRODUCTION_WORDS,
+        );
+  return matchName(tokens, startIndex, () => false)?.value ?? null;
 }
 
-/** Matches a person's name, which ends before the first index that satisfies `isBoundary`. */
+/** Matches a person's name and any corrections after it. A name ends at an index that satisfies `isBoundary`. */
 export function matchName(
   tokens: readonly Token[],
   startIndex: number,
-  isBoundary: (index: number) => boolean = () => false,
+  isBoundary: (index: number) => boolean,
+): Match<string> | null {
+  return matchWithCorrections(tokens, startIndex, index =>
+    matchNameWords(tokens, index, isBoundary),
+  );
+}
+
+function matchNameWords(
+  tokens: readonly Token[],
+  startIndex: number,
+  isBoundary: (index: number) => boolean,
 ): Match<string> | null {
   const words: string[] = [];
   for (const token of tokens.slice(
@@ -50,7 +71,7 @@ export function matchName(
     const isInitial = words.length > 0 && token.text === 'A';
     if (
       !(isNameWord(token) || isInitial) ||
-      matchCorrection(tokens, index) ||
+      findCorrectionEnd(tokens, index) !== null ||
       isBoundary(index)
     ) {
       break;
@@ -69,6 +90,7 @@ export function matchName(
 function isNameWord({word}: Token): boolean {
   return (
     NAME_WORD_PATTERN.test(word) &&
+    !CONTRACTION_PATTERN.test(word) &&
     !INTRODUCTION_WORDS.has(word) &&
     parseNumberWord(word) === null
   );

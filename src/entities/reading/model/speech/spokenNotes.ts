@@ -21,7 +21,7 @@ const matchPunctuationName = createPhraseMatcher({
 });
 
 /** These show that a punctuation name is a noun: "came to a full stop", "dash cam". */
-const WORDS_BEFORE_NOUN = createWordSet('a the');
+const WORDS_BEFORE_NOUN = createWordSet('a the The');
 const WORDS_BEFORE_DASHBOARD = createWordSet('on in under behind to cracked');
 const WORDS_AFTER_DASHBOARD = createWordSet(
   'cam camera board light lights warning display',
@@ -53,7 +53,7 @@ export function appendSpokenNotes(notes: string, transcript: string): string {
     needsSpace = !isOpeningMark && !(isMark && JOINING_MARKS.includes(text));
     isSentenceStart = endsSentence(text) || (isMark && isSentenceStart);
   }
-  return parts.join('');
+  return notes === '' ? parts.join('').trimStart() : parts.join('');
 }
 
 function splitFragments(transcript: string): Fragment[] {

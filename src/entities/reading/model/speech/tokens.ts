@@ -65,6 +65,10 @@ export function createToken(rawText: string): Token {
   };
 }
 
+export function isCapitalized(token: Token | undefined): boolean {
+  return token !== undefined && token.text !== token.word;
+}
+
 /** Returns an empty string if `index` is out of range. */
 export function getWord(tokens: readonly Token[], index: number): string {
   return tokens[index]?.word ?? '';

@@ -1,0 +1,50 @@
+import {createPhraseMatcher} from '../phrases';
+
+/** Words that can only mean a letter here: the phonetic alphabet as recognizers write it, and letter names. */
+export const matchLetterWord = createPhraseMatcher({
+  A: 'alpha, alfa, ay',
+  B: 'bravo, bee',
+  C: 'charlie, charley, cee',
+  D: 'delta, dee',
+  E: 'echo, eco',
+  F: 'foxtrot, fox trot, fox-trot, eff',
+  G: 'golf, gulf, gee',
+  H: 'hotel, aitch, haitch',
+  I: 'india, indigo',
+  J: 'juliet, juliett, juliette, jay',
+  K: 'kilo, kay',
+  L: 'lima, lemur, ell, elle',
+  M: 'mike, mic',
+  N: 'november',
+  O: 'oscar',
+  P: 'papa, pappa, poppa, pee, pea',
+  Q: 'quebec, québec, queue, cue',
+  R: 'romeo',
+  S: 'sierra, ess',
+  T: 'tango, tee, tea',
+  U: 'uniform',
+  V: 'victor, viktor, vee',
+  W: 'whiskey, whisky, double you, double-u',
+  X: 'x-ray, xray, x ray',
+  Y: 'yankee, yankees',
+  Z: 'zulu, zed, zee',
+});
+
+/** Words that sound like a letter but can mean something else. */
+export const matchLetterHomophone = createPhraseMatcher({
+  A: 'a, eh, hey',
+  B: 'be',
+  C: 'see, sea',
+  E: 'ee',
+  F: 'ef',
+  I: 'i, eye, aye',
+  L: 'el',
+  M: 'em',
+  N: 'en',
+  O: 'owe',
+  R: 'are, ar, our',
+  S: 'es',
+  U: 'you, yew, ewe',
+  X: 'ex',
+  Y: 'why, wye',
+});
