@@ -7,6 +7,7 @@ import {createKeyValueStoreChecks} from './keyValueStoreChecks';
 import {pdfPrinterChecks} from './pdfPrinterChecks';
 import {runtimeChecks} from './runtimeChecks';
 import type {ServiceChecks, TitledServiceCheck} from './serviceCheck';
+import {speechRecognizerChecks} from './speechRecognizerChecks';
 import {sqlDriverChecks} from './sqlDriverChecks';
 
 /** `npm test` runs these against the Node services, and dev/phone against the device adapters. */
@@ -20,6 +21,7 @@ const CHECKS_BY_SERVICE: Record<string, ServiceChecks> = {
   pdfPrinter: pdfPrinterChecks,
   runtime: runtimeChecks,
   secretStore: createKeyValueStoreChecks('secretStore'),
+  speechRecognizer: speechRecognizerChecks,
   sqlDriver: sqlDriverChecks,
   textRecognizer: textRecognizerChecks,
 };

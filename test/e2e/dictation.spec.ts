@@ -14,6 +14,10 @@ async function speakPhrase(
   await phone.tapButton(buttonName);
 }
 
+function expectCandidate(phone: Phone, name: string) {
+  return expect(phone.app.getByRole('checkbox', {name})).toBeVisible();
+}
+
 test('a name is dictated with no signal, and silence stops the microphone', async ({
   phone,
 }) => {
@@ -114,4 +118,55 @@ test('without the speech model, the hint says how to get it', async ({
   await phone.tapButton('Dictate notes');
 
   await expect(phone.getText('download English (UK)')).toBeVisible();
+});
+
+test('a job is spoken and saved in three taps', async ({phone}) => {
+  await phone.launch({
+    spokenPhrase:
+      'job 44719, reg alpha bravo one two charlie delta echo, from LS1 4AP to M17 1AB',
+  });
+
+  await phone.tapButton('Speak');
+  await expectCandidate(phone, 'Drop-off M17 1AB');
+  await expectAccessibleScreen(phone, 'speak-job');
+  await phone.tapButton('Accept all');
+  await phone.tapButton('Save');
+
+  await expect(phone.getJobRow('44719')).toContainText(
+    /AB12 CDE.*LS1 4AP.*M17 1AB/,
+  );
+});
+
+test('a leg is spoken in two parts and saved', async ({phone}) => {
+  await phone.launch();
+  await phone.createAndOpenJob();
+  await phone.tapButton('Add leg');
+
+  await speakPhrase(
+    phone,
+    'Speak',
+    'bus from Leeds to York twelve pounds forty',
+  );
+  await expectCandidate(phone, 'Cost £12.40');
+  await speakPhrase(phone, 'Say more', 'twenty five miles');
+  await expectCandidate(phone, 'Distance 25 mi');
+  await expectAccessibleScreen(phone, 'speak-leg');
+  await phone.tapButton('Accept all');
+  await phone.tapButton('Save');
+
+  await expect(phone.getButton(/^Leeds to York/)).toContainText('Bus');
+  await expect(phone.getText('25 mi · £12.40')).toBeVisible();
+});
+
+test('with the microphone denied, Speak leads back to typing', async ({
+  phone,
+}) => {
+  await phone.launch({isDictationAllowed: false});
+
+  await phone.tapButton('Speak');
+  await expect(phone.getText('Microphone is off')).toBeVisible();
+  await expectAccessibleScreen(phone, 'speak-denied');
+  await phone.tapButton('Type instead');
+
+  await expect(phone.app.getByRole('dialog')).toBeHidden();
 });

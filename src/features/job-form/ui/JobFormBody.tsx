@@ -14,6 +14,7 @@ import {DetailsSection} from './DetailsSection';
 import {IdentifiersCard} from './IdentifiersCard';
 import {PaySection} from './PaySection';
 import {ScanJobSheetButton} from './ScanButtons';
+import {SpeakJobButton} from './SpeakJobButton';
 import {VehicleSection} from './VehicleSection';
 
 interface JobFormBodyProps {
@@ -43,6 +44,7 @@ export function JobFormBody({
       }>
       <View className="flex-row flex-wrap gap-2">
         <ScanJobSheetButton />
+        <SpeakJobButton form={form} recentValues={recentValues} />
       </View>
       <IdentifiersCard form={form} />
       <AddressSection form={form} stop="pickup" recentValues={recentValues} />

@@ -21,6 +21,7 @@ import {ScrollBody} from '@/shared/ui/ScrollBody';
 import {useLegEditor} from '../model/useLegEditor';
 import {CostField} from './CostField';
 import {ReceiptField} from './ReceiptField';
+import {SpeakLegButton} from './SpeakLegButton';
 
 interface LegEditorBodyProps {
   initialDetails: LegDetails;
@@ -49,6 +50,7 @@ export function LegEditorBody({
       }>
       <View className="flex-row flex-wrap gap-2">
         <ReceiptField form={form} />
+        <SpeakLegButton form={form} />
       </View>
       <Card className="gap-3">
         <Controller

@@ -5,7 +5,7 @@ const matchMarker = createPhraseMatcher({
   correction: `sorry, no, nope, oops, wait, actually, rather, or rather, correction, i mean, i meant,
     make that, make it, scratch that, scrap that, cancel that, change that to, that should be, should be,
     that's wrong, hang on, hold on, start again, oh sorry, oh no, oh wait, oh hang on, my mistake,
-    tell a lie, i tell a lie`,
+    tell a lie, i tell a lie, i meant to say, beg your pardon, i beg your pardon`,
   negation: 'no mot, no tax, no key, no v5, no v5c',
 });
 

@@ -20,7 +20,7 @@ const INTRODUCTION_WORDS = new Set([
   ...STOP_WORDS,
   ...createWordSet(`
     coordinator coordinator's coordinators co-ordinator co-ordinator's co ordinator controller contact
-    name name's names named called spoke speak speaking talk talked ask booked job lady woman guy bloke chap down write car vehicle
+    name name's names named called spoke speak speaking talk talked talking ask booked job lady woman guy bloke chap down write car vehicle
   `),
 ]);
 

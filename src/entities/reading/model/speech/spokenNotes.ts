@@ -29,6 +29,8 @@ const WORDS_AFTER_DASHBOARD = createWordSet(
 
 const CLAUSE_MARK_PATTERN = /[.,?!:;]$/;
 const ABBREVIATION_PATTERN = /^(?:(?:[a-z]\.){2,}|approx\.|etc\.)$/i;
+const ALWAYS_CAPITALIZED_PATTERN =
+  /^(?:i(?:['’](?:m|d|ll|ve))?|(?:mon|tues|wednes|thurs|fri|satur|sun)day)[.,?!]?$/;
 const OPENING_MARKS = ['(', '“'];
 const JOINING_MARKS = ['-', '/', '\n', '\n\n'];
 
@@ -100,9 +102,9 @@ function endsSentence(text: string): boolean {
 }
 
 function capitalizeWord(word: string, isSentenceStart: boolean): string {
-  const isPronoun = /^i(?:['’](?:m|d|ll|ve))?[.,?!]?$/.test(word);
   const isLowerCase = word === word.toLowerCase();
-  return isPronoun || (isSentenceStart && isLowerCase)
+  return ALWAYS_CAPITALIZED_PATTERN.test(word) ||
+    (isSentenceStart && isLowerCase)
     ? word.charAt(0).toUpperCase() + word.slice(1)
     : word;
 }

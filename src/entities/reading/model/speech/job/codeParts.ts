@@ -61,7 +61,8 @@ export function matchCodePart(
   }
   const isFollowedByPhrase =
     spelling.ambiguity === 0 &&
-    STOP_WORDS.has(getWord(tokens, spelling.endIndex));
+    STOP_WORDS.has(getWord(tokens, spelling.endIndex)) &&
+    !startsOtherValue(spelling.endIndex);
   const isPartOfCode =
     canBeSpelled(tokens, index, spelling, code) &&
     (isFollowedByPhrase ||

@@ -1,5 +1,6 @@
 import type {PlainDate} from '@/shared/lib/plainDate';
 import {findCorrectionEnd} from '../corrections';
+import {STOP_WORDS} from '../phrases';
 import {matchName} from '../readSpokenName';
 import type {Match, Token} from '../tokens';
 import {matchCode} from './matchCode';
@@ -79,10 +80,7 @@ export function matchUnlabeledValue(
     listSpellings(tokens, index).some(({value}) => value.startsWith('2'));
   return (
     assignField('vin', matchFormat(tokens, index, UNLABELED_VIN_FORMAT)) ??
-    assignField(
-      'reg',
-      matchFormat(tokens, index, createUnlabeledRegistrationFormat(today)),
-    ) ??
+    assignField('reg', matchUnlabeledRegistration(tokens, index, today)) ??
     (canBeDropoff
       ? assignField(
           'dropoffPostcode',
@@ -90,6 +88,18 @@ export function matchUnlabeledValue(
         )
       : postcode)
   );
+}
+
+function matchUnlabeledRegistration(
+  tokens: readonly Token[],
+  index: number,
+  today: PlainDate,
+): Match<string[]> | null {
+  // "On 12 May" is not ON12 MAY.
+  const text = tokens[index]?.text ?? '';
+  return /^.[a-z]$/.test(text) && STOP_WORDS.has(text.toLowerCase())
+    ? null
+    : matchFormat(tokens, index, createUnlabeledRegistrationFormat(today));
 }
 
 /** "M twenty four AB" is M20 4AB before it is M2 4AB, which nobody says that way. */

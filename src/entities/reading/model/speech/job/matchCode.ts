@@ -50,7 +50,10 @@ function matchRun(
       break;
     }
     // A lone O after a digit is a spoken "oh".
-    const isZero = getWord(tokens, endIndex) === 'o' && /\d$/.test(code);
+    const isZero =
+      getWord(tokens, endIndex) === 'o' &&
+      part.endIndex === endIndex + 1 &&
+      /\d$/.test(code);
     code += isZero ? '0' : part.value;
     endIndex = part.endIndex;
     hasCertainPart ||= part.ambiguity === 0;

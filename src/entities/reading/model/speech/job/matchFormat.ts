@@ -1,9 +1,9 @@
 import {compactIdentifier} from '@contract/identifier';
 import {findCorrectionEnd} from '../corrections';
 import type {Match, Token} from '../tokens';
-import {listSplices} from './splices';
 import {endsInNextPhrase, listRuns, selectBestRuns} from './spelledRuns';
 import type {Spelling} from './spellings';
+import {listSplices} from './splices';
 import type {SpokenFormat} from './spokenFormats';
 
 /** Bounds the work at each token, so that reading takes linear time. */
@@ -54,6 +54,7 @@ function applyCorrection(
   if (
     previousCharacters === '' ||
     isRestatement ||
+    run.ambiguity > 1 ||
     endsInNextPhrase(tokens, run)
   ) {
     return run;

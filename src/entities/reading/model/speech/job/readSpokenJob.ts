@@ -28,10 +28,13 @@ export function readSpokenJob(transcript: string, today: PlainDate): Reading {
   return reading;
 }
 
-/** Restores "B for Bravo", which a recognizer can write as "B4 Bravo" or "before Bravo". */
 function tokenizeJobTranscript(transcript: string): Token[] {
   return tokenizeTranscript(
-    transcript.replace(/\b([a-z])(?:4|efore) (?=\1[a-z]{3})/gi, '$1 4 '),
+    transcript
+      // A recognizer can write "B for Bravo" as "B4 Bravo" or "before Bravo".
+      .replace(/\b([a-z])(?:4|efore) (?=\1[a-z]{3})/gi, '$1 4 ')
+      // In capitals these are letters, and not a correction or a linking word.
+      .replace(/\b(?:NO|IS|ITS|WAS)\b/g, word => [...word].join('.')),
   );
 }
 

@@ -1,6 +1,7 @@
 import {createPhraseMatcher, createWordSet, STOP_WORDS} from '../phrases';
 import {getWord, type Match, skipWords, type Token} from '../tokens';
 import {isWrittenWhole} from './codeParts';
+import {listSpellings} from './spellings';
 
 const LABELS = {
   jobNumber: `job, jobs, job's, job no, job code, job id, reference, ref, ref no, order, order no,
@@ -37,7 +38,7 @@ const matchOtherPhrase = createPhraseMatcher({
 });
 
 const LINKING_WORDS = createWordSet(
-  "number number's numbers hash name name's is was it's its that's called of reads",
+  "number number's numbers hash name name's is was it's its that's called reads",
 );
 const CONNECTING_WORDS = createWordSet('to be for I');
 
@@ -77,7 +78,12 @@ function matchLabel(
     getWord(tokens, index) === 'reg' &&
     segment.label === 'coordinatorName' &&
     segment.tokens.length === 0;
-  return isInOtherPhrase || isFirstName
+  // As in "reg AB12 JOB".
+  const endsRegistration =
+    segment.label === 'reg' &&
+    /^[A-HJ-Z]{3}$/.test(tokens[index]?.text ?? '') &&
+    listSpellings(tokens, index - 1).some(({value}) => /\d$/.test(value));
+  return isInOtherPhrase || isFirstName || endsRegistration
     ? null
     : matchLabelPhrase(tokens, index);
 }

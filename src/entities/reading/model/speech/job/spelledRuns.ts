@@ -6,7 +6,10 @@ import {listSpellings, type Spelling} from './spellings';
 import type {SpokenFormat} from './spokenFormats';
 
 /** Bounds the search, which would otherwise be exponential in the number of homophones. */
-const BEAM_WIDTH = 16;
+const BEAM_WIDTH = 8;
+
+/** Each token is searched from many starts and for several formats. */
+const continuationCache = new WeakMap<Token, Spelling[]>();
 
 /** Lists the readings of every run of spelled tokens from `startIndex`, shortest first. */
 export function listRuns(
@@ -18,10 +21,9 @@ export function listRuns(
   let beam: Spelling[] = [{value: '', endIndex: startIndex, ambiguity: 0}];
   while (beam.length > 0) {
     beam = beam
-      .filter(run => findCorrectionEnd(tokens, run.endIndex) === null)
       .flatMap(run =>
-        listSpellings(tokens, run.endIndex).map(next => ({
-          value: run.value + compactIdentifier(next.value),
+        listContinuations(tokens, run.endIndex).map(next => ({
+          value: run.value + next.value,
           endIndex: next.endIndex,
           ambiguity: run.ambiguity + next.ambiguity,
         })),
@@ -33,7 +35,25 @@ export function listRuns(
   return runs;
 }
 
-/** Of the valid runs, prefers a clear ending, then the most tokens, then the least ambiguity. */
+function listContinuations(
+  tokens: readonly Token[],
+  index: number,
+): Spelling[] {
+  const token = tokens[index];
+  if (!token || findCorrectionEnd(tokens, index) !== null) {
+    return [];
+  }
+  const continuations =
+    continuationCache.get(token) ??
+    listSpellings(tokens, index).map(spelling => ({
+      ...spelling,
+      value: compactIdentifier(spelling.value),
+    }));
+  continuationCache.set(token, continuations);
+  return continuations;
+}
+
+/** Of the valid runs, prefers the one that reaches furthest, then the least ambiguous. */
 export function selectBestRuns(
   tokens: readonly Token[],
   runs: readonly Spelling[],
@@ -41,9 +61,7 @@ export function selectBestRuns(
 ): Match<string[]> | null {
   function compareRuns(first: Spelling, second: Spelling): number {
     return (
-      Number(endsInNextPhrase(tokens, first)) -
-        Number(endsInNextPhrase(tokens, second)) ||
-      second.endIndex - first.endIndex ||
+      getReach(tokens, second) - getReach(tokens, first) ||
       first.ambiguity - second.ambiguity
     );
   }
@@ -62,6 +80,11 @@ export function selectBestRuns(
   }
   const bestRuns = validRuns.filter(run => compareRuns(bestRun, run) === 0);
   return {value: bestRuns.map(run => run.value), endIndex: bestRun.endIndex};
+}
+
+/** A run that ends in the next phrase ranks just below the same run without its last token. */
+function getReach(tokens: readonly Token[], run: Spelling): number {
+  return endsInNextPhrase(tokens, run) ? run.endIndex - 1.5 : run.endIndex;
 }
 
 /** True for the "to" of "ABC 123 to Leeds". */

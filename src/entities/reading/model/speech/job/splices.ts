@@ -4,29 +4,27 @@ function getShape(characters: string): string {
 
 /**
  * Lists the results of overwriting part of `original` with `replacement`, as in "AB12 CDE, sorry, CDF".
- * Letters overwrite letters and digits overwrite digits. The closest alignment is first, then the latest.
+ * Letters overwrite letters and digits overwrite digits. The smallest change is first, then the latest.
  */
 export function listSplices(original: string, replacement: string): string[] {
-  return [...original]
-    .map((_character, offset) => {
-      const replaced = original.slice(offset, offset + replacement.length);
-      const unchanged = [...replaced].filter(
-        (character, index) => character === replacement[index],
+  const originalShape = getShape(original);
+  const replacementShape = getShape(replacement);
+  const splices: string[] = [];
+  for (let start = original.length - 1; start >= 0; start--) {
+    const end = start + replacement.length;
+    if (replacementShape.startsWith(originalShape.slice(start, end))) {
+      splices.push(
+        original.slice(0, start) + replacement + original.slice(end),
       );
-      return {offset, replaced, unchangedCount: unchanged.length};
-    })
-    .filter(({replaced}) =>
-      getShape(replacement).startsWith(getShape(replaced)),
-    )
-    .sort(
-      (first, second) =>
-        second.unchangedCount - first.unchangedCount ||
-        second.offset - first.offset,
-    )
-    .map(
-      ({offset}) =>
-        original.slice(0, offset) +
-        replacement +
-        original.slice(offset + replacement.length),
-    );
+    }
+  }
+  return splices.sort(
+    (first, second) =>
+      countChanges(original, first) - countChanges(original, second),
+  );
+}
+
+function countChanges(original: string, splice: string): number {
+  return [...original].filter((character, index) => character !== splice[index])
+    .length;
 }

@@ -22,7 +22,7 @@ const NON_PLACE_WORDS = new Set([
   ...STOP_WORDS,
   ...COST_WORDS,
   ...createWordSet(`
-    single return one-way off-peak peak advance anytime ticket cash card contactless free receipt distance
+    single return one-way off-peak peak advance anytime first standard ticket cash card contactless free receipt distance
     leg journey trip ride travel travelled travelling heading headed caught left leaving arrived arriving
     departing changing change pick collect drop deliver catch meet see find pay buy save claim make ask check
     add log only nearly almost straight down last earlier morning afternoon evening instead mode

@@ -1,0 +1,67 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Button} from '@/components/ui/Button';
+import type {Acceptance} from '@/entities/reading/model/acceptance';
+import type {ReadingField} from '@/entities/reading/model/candidate';
+import {useCandidateSelection} from '@/entities/reading/model/useCandidateSelection';
+import {AcceptButtons} from '@/entities/reading/ui/AcceptButtons';
+import {CandidateList} from '@/entities/reading/ui/CandidateList';
+import {getKeys} from '@/shared/lib/object';
+import {Sheet} from '@/shared/ui/Sheet';
+import type {SpokenReading} from '../model/useSpokenReading';
+import {DictationHint} from './DictationHint';
+import {TranscriptPanel} from './TranscriptPanel';
+
+export interface SpeakSheetProps {
+  title: string;
+  /** A phrase to imitate, shown until the first word is heard. */
+  example: string;
+  /** The fields that have a row from the start. */
+  mainFields: readonly ReadingField[];
+  spokenReading: SpokenReading;
+  /** Also called on dismissal, with only the tapped candidates. */
+  onAccept(acceptance: Acceptance): void;
+}
+
+export function SpeakSheet({
+  title,
+  example,
+  mainFields,
+  spokenReading,
+  onAccept,
+}: SpeakSheetProps): ReactElement {
+  const {dictation, reading} = spokenReading;
+  const {tapped, untapped, toggleCandidate} = useCandidateSelection(reading);
+  const heardFields = getKeys(reading);
+
+  function acceptTapped(): void {
+    onAccept({tapped, untapped: []});
+  }
+
+  return (
+    <Sheet title={title} onClose={acceptTapped}>
+      <DictationHint dictation={dictation} />
+      <TranscriptPanel spokenReading={spokenReading} example={example} />
+      {dictation.errorCode !== null && heardFields.length === 0 ? (
+        <Button label="Type instead" onPress={acceptTapped} />
+      ) : (
+        <>
+          <CandidateList
+            reading={reading}
+            tapped={tapped}
+            fields={[...new Set([...mainFields, ...heardFields])]}
+            isSearching={dictation.status !== 'idle'}
+            onPress={toggleCandidate}
+          />
+          <View className="flex-row flex-wrap gap-2.5">
+            <AcceptButtons
+              tapped={tapped}
+              untapped={untapped}
+              onAccept={onAccept}
+            />
+          </View>
+        </>
+      )}
+    </Sheet>
+  );
+}
