@@ -1,3 +1,4 @@
+import {createRequiredContext} from '@/shared/lib/createRequiredContext';
 import type {Services} from '@/shared/services/services';
 import {
   createInitialState,
@@ -23,6 +24,9 @@ export interface DictationController {
   /** Interrupts the previous dictation, so that only one listens at a time. */
   startDictation(mode: DictationMode, listener: StateListener): DictationHandle;
 }
+
+export const [DictationControllerContext, useDictationController] =
+  createRequiredContext<DictationController>('DictationController');
 
 export function createDictationController({
   permissions,

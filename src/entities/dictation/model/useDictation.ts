@@ -1,18 +1,17 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {AppState, Keyboard} from 'react-native';
-import {createRequiredContext} from '@/shared/lib/createRequiredContext';
 import type {SpeechErrorCode} from '@/shared/services/speechRecognizer';
-import type {DictationController, DictationHandle} from './dictationController';
+import {
+  type DictationHandle,
+  useDictationController,
+} from './dictationController';
 import type {
   DictationMode,
   DictationState,
   DictationStatus,
 } from './dictationState';
 import {getTranscriptText} from './transcript';
-
-export const [DictationControllerContext, useDictationController] =
-  createRequiredContext<DictationController>('DictationController');
 
 export interface Dictation {
   status: DictationStatus;

@@ -1,7 +1,9 @@
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {useServices} from '@/shared/services/services';
-import {createDictationController} from '../model/dictationController';
-import {DictationControllerContext} from '../model/useDictation';
+import {
+  createDictationController,
+  DictationControllerContext,
+} from '../model/dictationController';
 
 export function DictationProvider({
   children,
