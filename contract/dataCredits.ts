@@ -23,6 +23,7 @@ export const DATA_CREDITS: readonly DataCredit[] = [
       `Contains Ordnance Survey data © Crown copyright and database right ${ORDNANCE_SURVEY_YEAR}.`,
       `Contains Royal Mail data © Royal Mail copyright and database right ${ORDNANCE_SURVEY_YEAR}.`,
       `Contains National Statistics data © Crown copyright and database right ${ORDNANCE_SURVEY_YEAR}.`,
+      'Source: Office for National Statistics licensed under the Open Government Licence v3.0.',
     ].join(' '),
     ...OPEN_GOVERNMENT_LICENCE,
   },

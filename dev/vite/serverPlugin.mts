@@ -1,6 +1,6 @@
 import path from 'node:path';
 import type {Plugin, PreviewServer, ViteDevServer} from 'vite';
-import {forkServer, type ServerProcess} from '../server/forkServer.ts';
+import {forkServer, type ServerProcess} from '../server/forkServer.mts';
 
 const API_PATH = '/api';
 

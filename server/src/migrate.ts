@@ -4,7 +4,12 @@ import type {Pool} from 'pg';
 
 /** Applies pending migrations. Processes that start together take turns on an advisory lock. */
 export async function migrateDatabase(pool: Pool): Promise<void> {
-  const client = await pool.connect();
+  const client = await pool.connect().catch(error => {
+    // A refused connection to a host name is an AggregateError, which has no message.
+    throw new Error(
+      `Cannot connect to DATABASE_URL: ${error.message || error.code}`,
+    );
+  });
   try {
     await runner({
       dbClient: client,

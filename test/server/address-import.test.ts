@@ -97,6 +97,17 @@ test('does not take a county for a town', async () => {
   ]);
 });
 
+test('keeps settlements apart that differ only by an article', async () => {
+  await importFiles(server, {
+    'GB.txt': formatGeoNames([
+      ['NR25', 'Holt'],
+      ['RG10', 'The Holt'],
+    ]),
+  });
+
+  expect(await searchAddresses(server, 'NR25 1XX')).toEqual(['Holt, NR25 1XX']);
+});
+
 test('reports skipped rows and ignored files', async () => {
   const progress = await importFiles(server, {
     ...(await createPublisherFiles()),

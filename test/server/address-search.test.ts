@@ -121,6 +121,7 @@ test.each([
   ['a wrong first letter', 'wuillford leeds'],
   ['transposed letters', 'quillford mto'],
   ['a typo in an incomplete word', 'leeds qiull'],
+  ['a typo in a stop word', 'quillford limted leeds'],
   ['a missing space', 'quillfordmot'],
   ['an extra space', 'quill ford leeds'],
 ])('corrects %s', async (_name, query) => {

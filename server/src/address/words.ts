@@ -1,4 +1,5 @@
-const STOP_WORDS = new Set(['and', 'limited', 'ltd', 'plc', 'the']);
+/** Words that people add to or omit from a name at will, so searches ignore them. */
+export const STOP_WORDS = ['and', 'limited', 'ltd', 'plc', 'the'];
 
 /** Abbreviations that are a prefix of their word, such as "ave", need no entry. */
 const CANONICAL_WORDS = new Map([
@@ -14,16 +15,20 @@ const CANONICAL_WORDS = new Map([
 
 /** Normalises both imported text and queries. Each word consists of `a-z` and `0-9` only. */
 export function splitWords(text: string): string[] {
+  return splitAllWords(text).filter(word => !STOP_WORDS.includes(word));
+}
+
+/** Equal for spellings of one name, such as "STOKE ON TRENT" and "Stoke-on-Trent". */
+export function getNameKey(name: string): string {
+  return splitAllWords(name).join(' ');
+}
+
+function splitAllWords(text: string): string[] {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\p{Mark}'‘’`]/gu, '')
     .split(/[^a-z0-9]+/)
-    .filter(word => word !== '' && !STOP_WORDS.has(word))
+    .filter(Boolean)
     .map(word => CANONICAL_WORDS.get(word) ?? word);
-}
-
-/** Equal for spellings of one name, such as "STOKE ON TRENT" and "Stoke-on-Trent". */
-export function getNameKey(name: string): string {
-  return splitWords(name).join(' ');
 }

@@ -8,6 +8,8 @@ import {prefixError} from './prefixError';
 
 /** Covers the whole of any realistic list of sites, so that its encoding is certain. */
 const HEAD_BYTE_COUNT = 1024 * 1024;
+/** NUL padding, soft hyphens, zero-width spaces and direction marks from pasted text. */
+const INVISIBLE_CHARACTER_PATTERN = /[\0\u00AD\u200B\u200E\u200F]/g;
 
 /** Yields the records of each data row. A skipped row has none. */
 export async function* readTable(
@@ -65,7 +67,7 @@ async function peekContent(
 function normalizeCell(cell: string): string {
   return cell
     .normalize()
-    .replace(/\p{Format}/gu, '')
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .trim()
     .replace(/,?[\r\n]+/g, ', ')
     .replace(/[\s\p{Control}]+/gu, ' ');

@@ -6,6 +6,9 @@ import type {PlaceKind} from '../placeKind';
 const MAX_MATCHES_PER_WORD_LIST = 200;
 const MAX_MATCH_COUNT = 2 * MAX_MATCHES_PER_WORD_LIST;
 
+const MIN_SELECTIVE_WORD_LENGTH = 3;
+const COMMON_WORDS = ['avenue', 'close', 'drive', 'lane', 'road', 'street'];
+
 export interface PlaceMatch extends AddressSuggestion {
   kind: PlaceKind;
   /** Separated by commas. */
@@ -21,20 +24,34 @@ export async function findPlaces(
   pool: Pool,
   wordLists: string[][],
 ): Promise<PlaceMatch[]> {
+  // IS TRUE makes its condition a filter instead of a part of the index scan.
   const {rows} = await pool.query<PlaceMatch>({
     name: 'findPlaces',
     text: `
       SELECT place.*, query_words AS "queryWords"
-      FROM unnest($1::text[]) AS query_words,
+      FROM unnest($1::text[], $2::tsquery[]) AS query (query_words, index_query),
         LATERAL (
           SELECT kind, line1, line2, town, postcode, street_postcodes AS "streetPostcodes",
             name_words AS "nameWords", town_words AS "townWords"
           FROM address.places
-          WHERE terms @@ replace(query_words, ' ', '&')::tsquery
+          WHERE terms @@ index_query
+            AND (terms @@ replace(query_words, ' ', '&')::tsquery) IS TRUE
           LIMIT ${MAX_MATCHES_PER_WORD_LIST}
         ) AS place
       LIMIT ${MAX_MATCH_COUNT}`,
-    values: [wordLists.map(words => words.join(' '))],
+    values: [
+      wordLists.map(words => words.join(' ')),
+      wordLists.map(createIndexQuery),
+    ],
   });
   return rows;
+}
+
+/** Checking a few rows for a frequent term is cheaper than reading that term's index entries. */
+function createIndexQuery(words: string[]): string {
+  const selectiveWords = words.filter(
+    word =>
+      word.length >= MIN_SELECTIVE_WORD_LENGTH && !COMMON_WORDS.includes(word),
+  );
+  return (selectiveWords.length > 1 ? selectiveWords : words).join('&');
 }

@@ -6,11 +6,14 @@ import {findPlaces} from './findPlaces';
 import type {AddressQuery} from './parseQuery';
 import {rankPlaces} from './rankPlaces';
 
+/** Bounds the work for a long query. This many words are enough to identify any place. */
+const MAX_WORD_COUNT = 10;
+
 export async function searchWords(
   pool: Pool,
   {houseNumber, text}: AddressQuery,
 ): Promise<AddressSuggestion[]> {
-  const words = splitWords(text);
+  const words = splitWords(text).slice(0, MAX_WORD_COUNT);
   if (words.length === 0) {
     return [];
   }
