@@ -10,14 +10,16 @@ const PASS_PARAMETERS: Record<string, string>[] = [
 
 /** In word heights. Tesseract joins table columns into one line, which a phone's recognizer does not. */
 const MAX_WORD_GAP = 1.5;
+const CONFIDENCE_EXPONENT = 4;
 
 interface Segment {
   text: string;
   bbox: Bbox;
-  confidence: number;
+  /** The character count, weighted by confidence, so that a whole line beats a fragment of it. */
+  score: number;
 }
 
-/** Where the passes overlap, keeps the line that Tesseract is more confident of. */
+/** Where the passes overlap, keeps the line with the higher score. */
 export async function recognizeWithTesseract(
   worker: Worker,
   image: string | Blob,
@@ -77,16 +79,20 @@ function joinWords(words: readonly Word[]): Segment {
       x1: Math.max(...words.map(({bbox}) => bbox.x1)),
       y1: Math.max(...words.map(({bbox}) => bbox.y1)),
     },
-    confidence: sumBy(words, word => word.confidence) / words.length,
+    score: sumBy(
+      words,
+      ({text, confidence}) =>
+        text.length * (confidence / 100) ** CONFIDENCE_EXPONENT,
+    ),
   };
 }
 
 function removeOverlaps(segments: readonly Segment[]): Segment[] {
   const keptSegments: Segment[] = [];
-  const byConfidence = segments.toSorted(
-    (first, second) => second.confidence - first.confidence,
+  const rankedSegments = segments.toSorted(
+    (first, second) => second.score - first.score,
   );
-  for (const segment of byConfidence) {
+  for (const segment of rankedSegments) {
     const isOverlapping = keptSegments.some(
       ({bbox}) =>
         containsCenter(bbox, segment.bbox) ||
