@@ -10,8 +10,8 @@ export interface IdentifierComparison {
 }
 
 /**
- * Compares each identifier that both `vehicle` and `reading` have. Runners-up never count, because
- * vehicles of one batch differ by a single character.
+ * Compares each identifier that both `vehicle` and `reading` have, mismatches first. Runners-up
+ * never count, because vehicles of one batch differ by a single character.
  */
 export function compareVehicle(
   vehicle: Pick<Vehicle, 'reg' | 'vin'>,
@@ -23,7 +23,7 @@ export function compareVehicle(
     return candidate && expected !== ''
       ? {candidate, expected, isMatch: candidate.value === expected}
       : [];
-  });
+  }).sort((first, second) => Number(first.isMatch) - Number(second.isMatch));
 }
 
 /**

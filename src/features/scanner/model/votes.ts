@@ -69,13 +69,12 @@ function rankCandidates(ballots: readonly Ballot[]): Candidate[] {
 
 function isDifferentVehicle(previous: Reading, current: Reading): boolean {
   return VEHICLE_FIELDS.some(field => {
-    const [previousBest, currentBest] = [
-      previous[field]?.[0],
-      current[field]?.[0],
-    ].filter(candidate => candidate && !isDoubtful(candidate));
+    const previousBest = previous[field]?.[0];
+    const currentBest = current[field]?.[0];
     return (
       previousBest &&
       currentBest &&
+      ![previousBest, currentBest].some(isDoubtful) &&
       findDifferingIndexes(previousBest.value, currentBest.value).length >
         MAX_MISREAD_CHARACTER_COUNT
     );

@@ -3,11 +3,9 @@ import {View} from 'react-native';
 import {useIsScreenActive} from '@/shared/lib/useIsScreenActive';
 import type {CameraHandle} from '@/shared/services/camera';
 import {useServices} from '@/shared/services/services';
+import {ZoomChip} from '@/shared/ui/camera/ZoomChip';
 import type {Scanner} from '../model/useScanner';
 import {Outlines} from './Outlines';
-import {OverlayChip} from './OverlayChip';
-
-const MAX_ZOOM = 3;
 
 interface LiveCameraProps {
   scanner: Scanner;
@@ -55,11 +53,7 @@ export function LiveCamera({
       />
       <Outlines frame={results.lastFrame} resizeMode="cover" />
       <View className="absolute bottom-7 right-3">
-        <OverlayChip
-          label={`${zoom}×`}
-          accessibilityLabel={`Zoom ${zoom}×`}
-          onPress={() => setZoom((zoom % MAX_ZOOM) + 1)}
-        />
+        <ZoomChip zoom={zoom} onChange={setZoom} />
       </View>
     </>
   );

@@ -1,15 +1,15 @@
-import Flashlight from 'lucide-react-native/icons/flashlight';
 import ImageIcon from 'lucide-react-native/icons/image';
 import {type ReactElement, useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {IconButton} from '@/components/ui/IconButton';
 import type {ScreenProps} from '@/shared/lib/navigation';
 import {useCameraPermission} from '@/shared/lib/useCameraPermission';
+import {CameraDenied} from '@/shared/ui/camera/CameraDenied';
+import {TorchButton} from '@/shared/ui/camera/TorchButton';
 import {Screen} from '@/shared/ui/Screen';
 import {getScannerConfig} from '../model/scanTarget';
 import {useAcceptReceipt} from '../model/useAcceptReceipt';
 import {useScanner} from '../model/useScanner';
-import {CameraDenied} from './CameraDenied';
 import {FieldPanel} from './FieldPanel';
 import {JobPanel} from './JobPanel';
 import {LiveCamera} from './LiveCamera';
@@ -59,13 +59,7 @@ export function ScannerScreen({route}: ScreenProps<'Scanner'>): ReactElement {
       headerActions={
         <>
           {isCameraOn && (
-            <IconButton
-              icon={Flashlight}
-              label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
-              color={isTorchOn ? 'overlay' : 'on-overlay'}
-              className={isTorchOn ? 'bg-on-overlay' : 'bg-overlay'}
-              onPress={() => setIsTorchOn(!isTorchOn)}
-            />
+            <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />
           )}
           {cameraStatus !== 'denied' && (
             <IconButton
@@ -79,6 +73,7 @@ export function ScannerScreen({route}: ScreenProps<'Scanner'>): ReactElement {
       }>
       {cameraStatus === 'denied' ? (
         <CameraDenied
+          message="Allow the camera in Settings to scan, or pick a picture from your library. Pictures are read on this phone."
           onOpenSettings={permission.openSettings}
           onPickImage={scanner.pickImage}
         />

@@ -2,9 +2,9 @@ import type {ReactElement, ReactNode} from 'react';
 import {Image, ScrollView, StyleSheet, View} from 'react-native';
 import type {ScanMode} from '@/entities/reading/model/readScan';
 import {useServices} from '@/shared/services/services';
+import {OverlayChip} from '@/shared/ui/camera/OverlayChip';
 import type {Scanner} from '../model/useScanner';
 import {Outlines} from './Outlines';
-import {OverlayChip} from './OverlayChip';
 
 const MODE_LABELS: Record<ScanMode, string> = {
   document: 'Document',
