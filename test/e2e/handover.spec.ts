@@ -8,6 +8,7 @@ import {
   startTouchCounter,
   tapAndType,
 } from './support/handover';
+import {downloadPdf} from './support/pdf';
 import type {Phone} from './support/phone';
 import {
   getPhotoTiles,
@@ -34,7 +35,7 @@ async function openDropoffRecord(phone: Phone) {
   await phone.tapButton('Record drop-off');
 }
 
-test('a full pickup takes at most 25 touches with no signal, and survives a restart half-way', async ({
+test('a full pickup takes at most 25 touches with no signal, survives a restart half-way and is in the PDF', async ({
   phone,
 }) => {
   const getTouchCount = await startTouchCounter(phone);
@@ -56,6 +57,10 @@ test('a full pickup takes at most 25 touches with no signal, and survives a rest
   await signRecord(phone);
 
   expect(await getTouchCount()).toBeLessThanOrEqual(25);
+  const {pages} = await downloadPdf(phone);
+  expect(pages[1]!.text).toMatch(
+    /Condition.*24,118 mi.*½.*8 of 8 photos.*1\. Scratch, nearside front door.*Signed by Sam Reid/,
+  );
 });
 
 test('the walk-round names the next shot and shows which are missing', async ({

@@ -27,6 +27,7 @@ export interface Block {
   /** Dropped at the top of a page. */
   marginTop?: number;
   keepWithNext?: boolean;
+  startsPage?: boolean;
   /** Repeated above this block when it begins a page: a section title or a table header. */
   continuationBlocks?: readonly Block[];
   bookmark?: Bookmark;

@@ -19,7 +19,11 @@ export function paginateBlocks(blocks: readonly Block[]): Page[] {
       run,
       ({marginTop = 0, height}) => marginTop + height,
     );
-    if (page && getBottom(page) + runHeight <= CONTENT_HEIGHT) {
+    if (
+      page &&
+      !run[0]?.startsPage &&
+      getBottom(page) + runHeight <= CONTENT_HEIGHT
+    ) {
       appendBlocks(page, run);
     } else {
       pages.push(startPage(run));

@@ -10,7 +10,7 @@ import {formatDateTime} from '@/shared/lib/londonTime';
 import type {Evidence} from './handover';
 
 /** The status whose time ends the wait at each stop. */
-export const DEPARTURE_STATUSES = {
+const DEPARTURE_STATUSES = {
   pickup: 'collected',
   dropoff: 'delivered',
 } satisfies Record<Stop, TimedStatus>;

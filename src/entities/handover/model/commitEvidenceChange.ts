@@ -2,7 +2,7 @@ import {STOP_LABELS} from '@/entities/job/model/job';
 import type {Database} from '@/shared/db/database';
 import {requestConfirmation} from '@/shared/ui/confirmation';
 import {type Evidence, STOPS} from './handover';
-import {loadEvidenceByJobId, updateHandover} from './handoverRepository';
+import {loadEvidence, updateHandover} from './handoverRepository';
 import {voidStaleSignatures} from './signature';
 
 interface EvidenceChange {
@@ -17,7 +17,7 @@ export async function commitEvidenceChange(
   jobId: string,
   {preview, commit}: EvidenceChange,
 ): Promise<boolean> {
-  const evidence = await loadEvidenceByJobId(database, jobId);
+  const evidence = await loadEvidence(database, jobId);
   const nextHandover = voidStaleSignatures({...evidence, ...preview(evidence)});
   const warnings = STOPS.flatMap(stop => {
     const {signOff} = evidence.handover[stop];

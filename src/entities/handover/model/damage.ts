@@ -19,6 +19,12 @@ export const NO_DAMAGE_TEXT: Record<Stop, string> = {
   dropoff: 'No new damage marked.',
 };
 
+/** How the drop-off record labels a mark, by the stop where it was first seen. */
+export const DROPOFF_MARK_LABELS: Record<Stop, string> = {
+  pickup: 'There at pickup',
+  dropoff: 'New',
+};
+
 export const SIDE_LABELS = {nearside: 'Nearside', offside: 'Offside'};
 
 const PART_LABELS = {

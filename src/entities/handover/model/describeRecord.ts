@@ -1,5 +1,5 @@
 import type {Stop} from '@/entities/job/model/job';
-import type {StatusTime} from '@/entities/job/model/status';
+import {formatStatusTime} from '@/entities/job/model/status';
 import {type DistanceUnit, formatDistance} from '@/shared/lib/distance';
 import {formatDateTime} from '@/shared/lib/londonTime';
 import {getKeys} from '@/shared/lib/object';
@@ -40,7 +40,7 @@ export function listRecordFields(
   const shotCount =
     SHOTS.length - listMissingShots(evidence.photos, stop).length;
   return Object.entries({
-    Arrived: arrival && describeTime(arrival),
+    Arrived: arrival && formatStatusTime(arrival),
     Odometer: odometerMiles !== null && formatDistance(odometerMiles, unit),
     Fuel: fuelLevel && FUEL_LEVEL_LABELS[fuelLevel],
     Charge: chargePercent !== null && `${chargePercent}%`,
@@ -100,10 +100,6 @@ export function describeSignOff(signOff: SignOff): string {
     case 'nobodyAvailable':
       return `Nobody available to sign, ${time}`;
   }
-}
-
-function describeTime({at, isCorrected}: StatusTime): string {
-  return formatDateTime(at) + (isCorrected ? ' (corrected)' : '');
 }
 
 function joinLabels<Key extends string>(

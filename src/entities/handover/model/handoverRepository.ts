@@ -1,4 +1,3 @@
-import type {Job} from '@/entities/job/model/job';
 import {findJob} from '@/entities/job/model/jobRepository';
 import {listPhotos} from '@/entities/photo/model/photoRepository';
 import type {Database} from '@/shared/db/database';
@@ -17,27 +16,20 @@ interface HandoverRow extends Pick<Handover, 'bodyType'> {
 /** The only way to read a handover, so that no caller sees a signature whose content has changed. */
 export async function loadEvidence(
   database: Database,
-  job: Job,
-): Promise<Evidence> {
-  const [[row], photos] = await Promise.all([
-    database.query<HandoverRow>('SELECT * FROM handovers WHERE jobId = ?', [
-      job.id,
-    ]),
-    listPhotos(database, job.id),
-  ]);
-  const handover = row ? deserializeHandover(row) : EMPTY_HANDOVER;
-  return {job, photos, handover: voidStaleSignatures({job, photos, handover})};
-}
-
-export async function loadEvidenceByJobId(
-  database: Database,
   jobId: string,
 ): Promise<Evidence> {
-  const job = await findJob(database, jobId);
+  const [job, [row], photos] = await Promise.all([
+    findJob(database, jobId),
+    database.query<HandoverRow>('SELECT * FROM handovers WHERE jobId = ?', [
+      jobId,
+    ]),
+    listPhotos(database, jobId),
+  ]);
   if (!job) {
     throw new UserFacingError('This job has been deleted.');
   }
-  return loadEvidence(database, job);
+  const handover = row ? deserializeHandover(row) : EMPTY_HANDOVER;
+  return {job, photos, handover: voidStaleSignatures({job, photos, handover})};
 }
 
 /** Stores the result of `getHandover`, and permanently voids each signature that no longer matches. */
@@ -47,7 +39,7 @@ export function updateHandover(
   getHandover: (evidence: Evidence) => Handover,
 ): Promise<void> {
   return database.runExclusive(async () => {
-    const evidence = await loadEvidenceByJobId(database, jobId);
+    const evidence = await loadEvidence(database, jobId);
     const handover = voidStaleSignatures({
       ...evidence,
       handover: getHandover(evidence),

@@ -1,10 +1,10 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useDatabaseQuery} from '@/shared/db/useDatabaseQuery';
 import type {Evidence} from './handover';
-import {loadEvidenceByJobId} from './handoverRepository';
+import {loadEvidence} from './handoverRepository';
 
 export function useEvidence(jobId: string): UseQueryResult<Evidence> {
   return useDatabaseQuery(['evidence', jobId], database =>
-    loadEvidenceByJobId(database, jobId),
+    loadEvidence(database, jobId),
   );
 }

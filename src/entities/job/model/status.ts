@@ -1,4 +1,6 @@
 import {UserFacingError} from '@/shared/lib/errors';
+import {formatDateTime} from '@/shared/lib/londonTime';
+import {joinNonEmpty} from '@/shared/lib/text';
 
 export const STATUS_LABELS = {
   draft: 'Draft',
@@ -72,4 +74,14 @@ export function applyTransition(
     nextTimes[nextStatus] = {at: now, isCorrected: false};
   }
   return {status: nextStatus, statusTimes: nextTimes};
+}
+
+/** Formats as `7 Jan 2027, 14:05 (corrected)`. */
+export function formatStatusTime(time: StatusTime | undefined): string {
+  return time
+    ? joinNonEmpty(
+        [formatDateTime(time.at), time.isCorrected && '(corrected)'],
+        ' ',
+      )
+    : '';
 }

@@ -4,6 +4,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 import {Button} from '@/components/ui/Button';
 import {Icon} from '@/components/ui/Icon';
 import {Text} from '@/components/ui/Text';
@@ -12,9 +13,13 @@ import {
   describeWaitingTime,
   hasRecord,
 } from '@/entities/handover/model/describeRecord';
-import {type SignOff, STOPS} from '@/entities/handover/model/handover';
+import {
+  type Evidence,
+  type SignOff,
+  STOPS,
+} from '@/entities/handover/model/handover';
 import {useEvidence} from '@/entities/handover/model/useEvidence';
-import {STOP_LABELS} from '@/entities/job/model/job';
+import {type Stop, STOP_LABELS} from '@/entities/job/model/job';
 import {useSetting} from '@/entities/settings/model/settings';
 import {formatCount, joinNonEmpty} from '@/shared/lib/text';
 import {ListRow} from '@/shared/ui/ListRow';
@@ -24,44 +29,59 @@ import {ValueRow} from '@/shared/ui/ValueRow';
 import type {RecordProps} from '../model/useChangeHandover';
 
 export function HandoverSection({jobId}: {jobId: string}): ReactElement {
-  const evidenceQuery = useEvidence(jobId);
-  const unit = useSetting('distanceUnit');
-
   return (
-    <QueryView query={evidenceQuery}>
-      {evidence => (
-        <Section title="Handover">
-          {!STOPS.some(stop => hasRecord(evidence, stop)) && (
-            <Text color="muted">
-              Optional proof of mileage and damage, with a signature.
-            </Text>
-          )}
-          {STOPS.map(stop => (
-            <RecordRow key={stop} evidence={evidence} stop={stop} />
-          ))}
-          <ValueRow {...describeDistanceDriven(evidence.handover, unit)} />
-        </Section>
-      )}
+    <QueryView query={useEvidence(jobId)}>
+      {evidence => <HandoverCard evidence={evidence} />}
     </QueryView>
   );
 }
 
-function RecordRow({evidence, stop}: RecordProps): ReactElement {
+function HandoverCard({evidence}: {evidence: Evidence}): ReactElement {
   const navigation = useNavigation();
-  const openRecord = (): void =>
-    navigation.navigate('Handover', {jobId: evidence.job.id, stop});
+  const unit = useSetting('distanceUnit');
+  const recordedStops = STOPS.filter(stop => hasRecord(evidence, stop));
+  const otherStops = STOPS.filter(stop => !recordedStops.includes(stop));
 
-  if (!hasRecord(evidence, stop)) {
-    return (
-      <Button
-        variant="link"
-        icon={Plus}
-        label={`Record ${STOP_LABELS[stop].toLowerCase()}`}
-        className="-my-1.5 self-start"
-        onPress={openRecord}
-      />
-    );
+  function openRecord(stop: Stop): void {
+    navigation.navigate('Handover', {jobId: evidence.job.id, stop});
   }
+
+  return (
+    <Section title="Handover">
+      {recordedStops.length === 0 && (
+        <Text color="muted">Optional proof of the vehicle’s condition.</Text>
+      )}
+      {recordedStops.map(stop => (
+        <RecordRow
+          key={stop}
+          evidence={evidence}
+          stop={stop}
+          onPress={() => openRecord(stop)}
+        />
+      ))}
+      <ValueRow {...describeDistanceDriven(evidence.handover, unit)} />
+      {otherStops.length > 0 && (
+        <View className="-my-2 flex-row flex-wrap justify-between gap-x-4">
+          {otherStops.map(stop => (
+            <Button
+              key={stop}
+              variant="link"
+              icon={Plus}
+              label={`Record ${STOP_LABELS[stop].toLowerCase()}`}
+              onPress={() => openRecord(stop)}
+            />
+          ))}
+        </View>
+      )}
+    </Section>
+  );
+}
+
+function RecordRow({
+  evidence,
+  stop,
+  onPress,
+}: RecordProps & {onPress(): void}): ReactElement {
   const {marks, signOff} = evidence.handover[stop];
   const waitingTime = describeWaitingTime(evidence, stop);
 
@@ -79,7 +99,7 @@ function RecordRow({evidence, stop}: RecordProps): ReactElement {
         ' · ',
       )}
       trailing={<Icon as={ChevronRight} color="muted" />}
-      onPress={openRecord}
+      onPress={onPress}
     />
   );
 }

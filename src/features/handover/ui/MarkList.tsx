@@ -5,17 +5,13 @@ import {Divider} from '@/components/ui/Divider';
 import {Text} from '@/components/ui/Text';
 import {
   describeMark,
+  DROPOFF_MARK_LABELS,
   listVisibleMarks,
   type NumberedMark,
 } from '@/entities/handover/model/damage';
 import {filterBySlot} from '@/entities/handover/model/photoSlots';
 import {PhotoGallery} from '@/entities/photo/ui/PhotoGallery';
 import type {RecordProps} from '../model/useChangeHandover';
-
-const DROPOFF_BADGES = {
-  pickup: {label: 'There at pickup', tone: 'info'},
-  dropoff: {label: 'New', tone: 'danger'},
-} as const;
 
 interface MarkListProps extends RecordProps {
   /** Called only for the marks that belong to `stop`. */
@@ -33,7 +29,12 @@ export function MarkList({
       <View className="flex-row items-center gap-2">
         <View accessible className="flex-1 items-start gap-1">
           <Text variant="item">{`${mark.number}. ${describeMark(mark)}`}</Text>
-          {stop === 'dropoff' && <Badge {...DROPOFF_BADGES[mark.stop]} />}
+          {stop === 'dropoff' && (
+            <Badge
+              label={DROPOFF_MARK_LABELS[mark.stop]}
+              tone={mark.stop === 'pickup' ? 'info' : 'danger'}
+            />
+          )}
         </View>
         {mark.stop === stop && renderActions?.(mark)}
       </View>

@@ -8,7 +8,10 @@ import {
   type DamageLocation,
   listVisibleMarks,
 } from '@/entities/handover/model/damage';
-import {drawOutline} from '@/entities/handover/model/outline/drawOutline';
+import {
+  drawOutline,
+  OUTLINE_FONT_SIZE,
+} from '@/entities/handover/model/outline/drawOutline';
 import {
   findNearestLocation,
   OUTLINE_SIZE,
@@ -62,7 +65,7 @@ export function VehicleOutline({
               key={text}
               textAnchor="middle"
               fontFamily={PLATE_FONT_FAMILY}
-              fontSize={13}
+              fontSize={OUTLINE_FONT_SIZE}
               {...attributes}>
               {text}
             </SvgText>

@@ -6,7 +6,11 @@ import {
   STOP_LABELS,
 } from '@/entities/job/model/job';
 import {getEarnedPence} from '@/entities/job/model/jobPay';
-import {STATUS_TIME_LABELS, type StatusTime} from '@/entities/job/model/status';
+import {
+  CANCEL_REASON_LABELS,
+  formatStatusTime,
+  STATUS_TIME_LABELS,
+} from '@/entities/job/model/status';
 import {getLegTotals} from '@/entities/leg/model/leg';
 import type {ReportContext} from '@/entities/report/model/report';
 import type {Settings} from '@/entities/settings/model/settings';
@@ -90,9 +94,13 @@ function buildRouteFields(job: Job): Block[] {
     STATUS_TIME_LABELS[status],
     formatStatusTime(job.statusTimes[status]),
   ]);
+  const reason = job.statusTimes.cancelled?.reason;
   return [
     ...buildFields(stops, stops.length),
-    ...buildFields(times, FIELD_COLUMN_COUNT),
+    ...buildFields(
+      [...times, ['Reason', reason ? CANCEL_REASON_LABELS[reason] : '']],
+      FIELD_COLUMN_COUNT,
+    ),
   ];
 }
 
@@ -135,13 +143,4 @@ function formatStop(address: Address | null): string {
   }
   const {title, subtitle} = summarizeAddress(address);
   return `${title}\n${subtitle}`;
-}
-
-function formatStatusTime(time: StatusTime | undefined): string {
-  return time
-    ? joinNonEmpty(
-        [formatDateTime(time.at), time.isCorrected && '(corrected)'],
-        ' ',
-      )
-    : '';
 }

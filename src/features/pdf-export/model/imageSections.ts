@@ -2,6 +2,7 @@ import {describeLegRoute, LEG_MODE_LABELS} from '@/entities/leg/model/leg';
 import {
   describePhotoTime,
   groupPhotosByCategory,
+  type Photo,
   PHOTO_CATEGORY_LABELS,
 } from '@/entities/photo/model/photo';
 import type {FileStore} from '@/shared/files/fileStore';
@@ -34,7 +35,7 @@ export function buildImageSections(
           name: `${label} photo ${index + 1} of job ${record.job.jobNumber}`,
         },
         caption: photo.caption,
-        detail: `${label} ${index + 1} · ${describePhotoTime(photo)}`,
+        detail: `${getPhotoReference(photos, photo)} · ${describePhotoTime(photo)}`,
       }));
       return {
         title: `${label} photos`,
@@ -50,6 +51,17 @@ export function buildImageSections(
     },
     ...photoSections,
   ];
+}
+
+/** Formats as `Damage 2`: the photo's position among the `photos` of its category. */
+export function getPhotoReference(
+  photos: readonly Photo[],
+  photo: Photo,
+): string {
+  const index = photos
+    .filter(({category}) => category === photo.category)
+    .indexOf(photo);
+  return `${PHOTO_CATEGORY_LABELS[photo.category]} ${index + 1}`;
 }
 
 function listReceiptItems(

@@ -12,6 +12,7 @@ import type {GridLayoutName} from '@/shared/pdf/blocks/imageGrid';
 import {buildMasthead} from '@/shared/pdf/blocks/masthead';
 import type {Section} from '@/shared/pdf/blocks/sections';
 import type {Block} from '@/shared/pdf/document';
+import {buildConditionSections} from './condition/conditionSections';
 import {buildDetailSections} from './detailSections';
 import {buildImageSections} from './imageSections';
 import type {JobRecord} from './jobRecord';
@@ -55,6 +56,7 @@ export function buildJobSections(
       title: 'Travel legs',
       blocks: buildLegTable(record.legs, context.settings.distanceUnit),
     },
+    ...buildConditionSections(record, context.settings.distanceUnit),
     ...buildImageSections(record, context.fileStore, photoLayout),
   ];
 }

@@ -32,7 +32,7 @@ export function PhotoCaptureScreen({
       <View
         role="radiogroup"
         aria-label="Category"
-        className="flex-row flex-wrap justify-center gap-x-2">
+        className="-mx-1 flex-row flex-wrap justify-center gap-x-1">
         {getKeys(PHOTO_CATEGORY_LABELS).map(option => (
           <OverlayChip
             key={option}

@@ -11,6 +11,7 @@ const CONTENTS_COLUMN_COUNT = 3;
 export interface Section {
   /** Unique within its chapter, and short enough for one line of the contents. */
   title: string;
+  startsPage?: boolean;
   blocks: readonly Block[];
 }
 
@@ -55,10 +56,10 @@ function hasBlocks({blocks}: Section): boolean {
   return blocks.length > 0;
 }
 
-function buildSection({title, blocks}: Section): Block[] {
+function buildSection({title, startsPage, blocks}: Section): Block[] {
   const continuedHeading = buildHeading(`${title} (continued)`);
   return [
-    ...buildHeading(title),
+    ...buildHeading(title).map(block => ({...block, startsPage})),
     ...blocks.map(({continuationBlocks = [], ...block}) => ({
       ...block,
       continuationBlocks: [...continuedHeading, ...continuationBlocks],

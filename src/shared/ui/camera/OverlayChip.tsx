@@ -26,7 +26,7 @@ export function OverlayChip({
       className="py-1"
       onPress={onPress}>
       <View
-        className={`min-h-10 min-w-12 items-center justify-center rounded-full px-4 ${isSelected ? 'bg-on-overlay' : 'bg-overlay-raised'}`}>
+        className={`min-h-10 min-w-12 items-center justify-center rounded-full px-3 ${isSelected ? 'bg-on-overlay' : 'bg-overlay-raised'}`}>
         <Text
           variant="label"
           color={isSelected ? 'overlay' : 'on-overlay'}

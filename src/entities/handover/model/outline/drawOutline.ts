@@ -4,6 +4,8 @@ import {buildCirclePath, type Point} from '../geometry';
 import type {BodyType} from '../handover';
 import {DRAWINGS, VIEWS} from './outline';
 
+export const OUTLINE_FONT_SIZE = 13;
+
 const CIRCLE_RADIUS = 10;
 const DIAMOND_RADIUS = 13;
 const NUMBER_BASELINE_OFFSET = 4.5;
