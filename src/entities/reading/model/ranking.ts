@@ -23,9 +23,11 @@ export interface RankedValue<Value> {
 
 /** The legibility of text that shows no sign of a recognition error. */
 export const FULL_LEGIBILITY = 0.99;
+/** Keeps a value below HIGH_CONFIDENCE, so that the driver checks it. */
+export const DOUBTFUL_LEGIBILITY = 0.85;
 /** Nothing is offered for a field unless its best value has these odds. */
 export const MIN_OFFER_ODDS = 0.5;
-const MIN_RUNNER_UP_ODDS = 0.1;
+const MIN_RUNNER_UP_ODDS = 0.25;
 const MAX_CANDIDATE_COUNT = 4;
 
 /** Sums the odds of equal values, and gives each value its share of all odds as confidence. Best first. */

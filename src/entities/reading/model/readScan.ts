@@ -29,7 +29,7 @@ export function readScan(
     return readTotal(page);
   }
   if (mode === 'document') {
-    return readJob(page, {today, isRecognized: true, minPlateHeight: Infinity});
+    return readJob(page, {today, isRecognized: true});
   }
   // A lone postcode on a plate or a windscreen is the dealer's.
   const {postcode, ...reading} = readJob(page, {

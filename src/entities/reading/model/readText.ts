@@ -5,9 +5,5 @@ import {layOutText} from './layout/layOutText';
 
 /** Returns ranked candidates for the job in an e-mail or a message. Throws a UserFacingError past the size limit. */
 export function readText(text: string, today: PlainDate): Reading {
-  return readJob(layOutText(text), {
-    today,
-    isRecognized: false,
-    minPlateHeight: Infinity,
-  });
+  return readJob(layOutText(text), {today, isRecognized: false});
 }

@@ -18,7 +18,8 @@ const AMOUNT_PATTERN = new RegExp(
   `(?:${[
     String.raw`(?:${CURRENCY})?(?<!\d|\d[.,/:])(${POUNDS}|${MISREAD_POUNDS}) ?[.,·] ?(${DIGIT}{2})`,
     String.raw`${CURRENCY}(${POUNDS})(?:[ :-](\d\d))?`,
-    String.raw`(?<![\w.,])(\d\d?)p\b`,
+    String.raw`(?<![\w.,])()(\d\d?)p\b`,
+    String.raw`^(\d{1,3}) (\d\d)$`,
   ].join('|')})${AMOUNT_END}`,
   'g',
 );
@@ -32,8 +33,11 @@ export function findAmounts(text: string): TextMatch<Amount>[] {
     if (!/\d/.test(match[0])) {
       return null;
     }
-    const pounds = parseDigits(match[1] ?? match[3] ?? '0');
-    const pence = parseDigits(match[2] ?? match[4] ?? match[5] ?? '0');
+    // Each alternative of the pattern captures pounds, then pence.
+    const [pounds = 0, pence = 0] = match
+      .slice(1)
+      .filter(group => group !== undefined)
+      .map(parseDigits);
     const prefix = text.slice(Math.max(0, match.index - 4), match.index);
     const suffix = text.charAt(match.index + match[0].length);
     return {

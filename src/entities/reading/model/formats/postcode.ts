@@ -36,6 +36,9 @@ const AREAS = new Set(
 const LETTERED_DISTRICT_PATTERN =
   /^(?:EC[1-4]|WC[12]|(?:SW|W|E|N|NW|SE)1)[A-Z] /;
 const ZERO_DISTRICT_PATTERN = /^(?:BL|BS|CM|CR|FY|HA|PR|SL|SS)0 /;
+/** Past the last geographic district of the area. `L51` is far more often a misread `LS1`. */
+const HIGH_DISTRICT_PATTERN = /^(?:[ENW][3-9]|L[5-9])\d /;
+const HIGH_DISTRICT_PLAUSIBILITY = 0.1;
 const NUMBERED_DISTRICT_PATTERN = /^([A-Z]+)[1-9]\d? /;
 
 /** Returns the postcodes in real areas that `text` may stand for, best first. */
@@ -53,11 +56,14 @@ export function matchPostcode(text: string): FormatMatch[] {
   );
 }
 
-/** Returns the plausibility of a stored postcode: 1 if its area exists and can have such a district, else 0. */
+/** Returns the plausibility of a stored postcode: 0 if its area does not exist or cannot have such a district. */
 export function scorePostcode(postcode: string): number {
   const isPlausible =
     AREAS.has(NUMBERED_DISTRICT_PATTERN.exec(postcode)?.[1] ?? '') ||
     LETTERED_DISTRICT_PATTERN.test(postcode) ||
     ZERO_DISTRICT_PATTERN.test(postcode);
-  return isPlausible ? 1 : 0;
+  if (!isPlausible) {
+    return 0;
+  }
+  return HIGH_DISTRICT_PATTERN.test(postcode) ? HIGH_DISTRICT_PLAUSIBILITY : 1;
 }

@@ -27,23 +27,23 @@ const ALPHABETS = {
 const CURRENT_SHAPE = createShape('AA99RRR', ALPHABETS);
 const OLDER_FORMATS = [
   // Prefix and suffix
-  {plausibility: 0.5, templates: 'Y1AAA Y19AAA Y199AAA AAA1Y AAA19Y AAA199Y'},
+  {plausibility: 0.55, templates: 'Y1AAA Y19AAA Y199AAA AAA1Y AAA19Y AAA199Y'},
   // Northern Ireland
   {plausibility: 0.4, templates: 'LNL1999 LLN1999'},
   {
-    plausibility: 0.15,
+    plausibility: 0.2,
     templates:
       'LNL1 LNL19 LNL199 LLN1 LLN19 LLN199 NL1999 LN1999 1999NL 1999LN',
   },
   // Q plates
-  {plausibility: 0.15, templates: 'Q1AAA Q19AAA Q199AAA'},
+  {plausibility: 0.2, templates: 'Q1AAA Q19AAA Q199AAA'},
   // Dateless, then reversed dateless
   {
-    plausibility: 0.1,
+    plausibility: 0.2,
     templates: 'A1 A19 A199 A1999 AA1 AA19 AA199 AA1999 AAA1 AAA19 AAA199',
   },
   {
-    plausibility: 0.1,
+    plausibility: 0.2,
     templates: '1A 19A 199A 1999A 1AA 19AA 199AA 1999AA 1AAA 19AAA 199AAA',
   },
 ].flatMap(({plausibility, templates}) =>

@@ -30,6 +30,7 @@ const LOOK_ALIKES: Record<string, Record<string, number>> = {
   '!': {'1': 0.4, I: 0.4, L: 0.2},
   $: {S: 0.7, '5': 0.5},
   '§': {S: 0.6, '5': 0.6},
+  '@': {'0': 0.6},
   '£': {E: 0.7},
   '€': {E: 0.6, C: 0.3},
   '¥': {Y: 0.8},
@@ -121,8 +122,9 @@ export function replaceCharacter(
     .filter(repair => repair.similarity >= MIN_SIMILARITY);
 }
 
+/** Similarity counts twice, so that a rare format as printed outranks a common one that needs repairs. */
 export function getMatchScore({plausibility, similarity}: FormatMatch): number {
-  return plausibility * similarity;
+  return plausibility * similarity ** 2;
 }
 
 /** Sorts best first, without duplicate or implausible values. */

@@ -10,7 +10,10 @@ import {
   repairToShape,
   replaceCharacter,
 } from './shape';
-import {MANUFACTURER_IDENTIFIERS} from './vinManufacturers';
+import {
+  CHECK_DIGIT_MANUFACTURER_PATTERN,
+  MANUFACTURER_IDENTIFIERS,
+} from './vinManufacturers';
 
 const VIN_ALPHABET = DIGITS + excludeLetters('IOQ');
 /** The last four characters are always digits. */
@@ -19,6 +22,7 @@ const VIN_SHAPE = createShape('VVVVVVVVVVVVV9999', {
   '9': DIGITS,
 });
 
+const MANUFACTURER_LENGTH = 3;
 const CHECK_DIGIT_INDEX = 8;
 const CHECK_WEIGHTS = [8, 7, 6, 5, 4, 3, 2, 10, 0, 9, 8, 7, 6, 5, 4, 3, 2];
 /** The numeric value of a character is its index here, modulo 10. */
@@ -29,9 +33,10 @@ const MISREAD_FILLER_PATTERN =
 const FILLER_SIMILARITY = 0.5;
 
 const UNKNOWN_MANUFACTURER_FACTOR = 0.05;
-/** Above the similarity of every optional replacement, so that a chance match never overrules the text. */
-const NO_CHECK_DIGIT_FACTOR = 0.7;
-const LETTER_IN_SERIAL_FACTOR = 0.25;
+/** High enough that a repair which matches the check digit by chance never overrules the text. */
+const NO_CHECK_DIGIT_FACTOR = 0.9;
+const WRONG_CHECK_DIGIT_FACTOR = 0.15;
+const LETTER_IN_SERIAL_FACTOR = 0.15;
 
 /** Returns the VINs that `text` may stand for, best first. */
 export function matchVin(text: string): FormatMatch[] {
@@ -41,7 +46,11 @@ export function matchVin(text: string): FormatMatch[] {
       .flatMap(repair => {
         const match = createMatch(repair);
         const alternatives = CHECK_WEIGHTS.flatMap((_, index) =>
-          replaceCharacter(repair, index, VIN_ALPHABET),
+          replaceCharacter(
+            repair,
+            index,
+            index < MANUFACTURER_LENGTH ? VIN_ALPHABET : DIGITS,
+          ),
         )
           .map(createMatch)
           .filter(({plausibility}) => plausibility > match.plausibility);
@@ -55,10 +64,15 @@ export function scoreVin(vin: string): number {
   if (parseVin(vin) !== vin) {
     return 0;
   }
-  const isKnownManufacturer = MANUFACTURER_IDENTIFIERS.has(vin.slice(0, 3));
+  const isKnownManufacturer = MANUFACTURER_IDENTIFIERS.has(
+    vin.slice(0, MANUFACTURER_LENGTH),
+  );
+  const mismatchFactor = CHECK_DIGIT_MANUFACTURER_PATTERN.test(vin)
+    ? WRONG_CHECK_DIGIT_FACTOR
+    : NO_CHECK_DIGIT_FACTOR;
   return (
     (isKnownManufacturer ? 1 : UNKNOWN_MANUFACTURER_FACTOR) *
-    (hasValidCheckDigit(vin) ? 1 : NO_CHECK_DIGIT_FACTOR) *
+    (hasValidCheckDigit(vin) ? 1 : mismatchFactor) *
     (/\d{5}$/.test(vin) ? 1 : LETTER_IN_SERIAL_FACTOR)
   );
 }

@@ -15,3 +15,6 @@ export const MANUFACTURER_IDENTIFIERS = new Set(
   XLR XMC XP7 YAR YS2 YS3 YSM YV1 YV2 YV4
   ZAC ZAM ZAR ZCF ZDM ZFA ZFF ZHW ZLA ZN6`.split(/\s+/),
 );
+
+/** North American and Chinese builds, BMW, MINI and Jaguar Land Rover normally have a check digit. */
+export const CHECK_DIGIT_MANUFACTURER_PATTERN = /^(?:[1-5L]|WB|WM[WZ]|SA[DJL])/;

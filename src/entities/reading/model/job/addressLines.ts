@@ -1,112 +1,97 @@
-import {type Address, createAddress} from '@/entities/address/model/address';
-import {TEXT_LIMITS} from '@/shared/lib/textLimits';
-import {findLeadingCaption} from '../labels/labeledPage';
+import type {Address} from '@/entities/address/model/address';
+import {findLeadingCaption, findOwnCaption} from '../labels/labeledPage';
 import {
   areAligned,
   areLevel,
   findColumnNeighbor,
   findNextLine,
-  findRowNeighbor,
   getRowDistance,
 } from '../layout/neighbors';
 import type {Cell} from '../layout/page';
+import type {Span} from '../layout/span';
+import {hasStreet, isWrappedLine, parseAddressParts} from './addressParts';
 import type {JobLabelKind, JobPage} from './jobVocabulary';
 import type {Stop} from './stops';
 
 const MAX_LINE_COUNT = 6;
 /** In text heights. */
-const MAX_LINE_DISTANCE = 3.5;
-const HEADING_KINDS: JobLabelKind[] = ['pickup', 'dropoff', 'otherAddress'];
-const ADDRESS_KINDS: JobLabelKind[] = [...HEADING_KINDS, 'site', 'addressPart'];
-const STREET_PATTERN =
-  /^(?:\d|(?:unit|flat|plot|suite)(?![a-z]{2}))|\b(?:road|rd|street|lane|way|drive|avenue|ave|close|estate|park)$/i;
-const BUSINESS_PATTERN =
-  /\b(?:ltd|limited|plc|motors?|autos?|cars?|group|centre|compound|auctions?|garage|sales|commercials|depot)\b/i;
+const MAX_LINE_DISTANCE = 4;
+const ADDRESS_KINDS: JobLabelKind[] = [
+  'pickup',
+  'dropoff',
+  'site',
+  'addressPart',
+];
 
 /** Reads the name, street and town that lead up to the postcode of `stop`. */
 export function readAddress(page: JobPage, stop: Stop): Address {
-  const columnLines = listColumnLines(page, stop);
-  const lines = columnLines.some(Boolean)
-    ? columnLines
-    : listRowLines(page, stop);
-  const parts = lines
-    .flatMap(line => line.split(/[,;]| [-–] /))
-    .map(part => part.replace(/^\W+|[^\w)]+$/g, ''))
-    .filter(part => part.length > 1 && part.length <= TEXT_LIMITS.name);
-
-  const [firstPart = ''] = parts;
-  const hasName =
-    !STREET_PATTERN.test(firstPart) &&
-    (parts.length > 1 || BUSINESS_PATTERN.test(firstPart));
-  const name = hasName ? parts.shift() : '';
-  const town = STREET_PATTERN.test(parts.at(-1) ?? '') ? '' : parts.pop();
-  const [line1 = '', ...otherLines] = parts;
-  return createAddress({
-    name: name ?? '',
-    line1,
-    line2: otherLines.join(', ').slice(0, TEXT_LIMITS.addressLine),
-    town: town ?? '',
-    postcode: stop.value,
-  });
+  const columnText = readColumn(page, stop);
+  const text = /\w/.test(columnText) ? columnText : readRow(page, stop);
+  // Without a heading or a street, nothing shows where the address starts.
+  return parseAddressParts(stop.heading || hasStreet(text) ? text : '');
 }
 
-/** Lists the text before the postcode and the lines above it, back to the heading. */
-function listColumnLines(page: JobPage, stop: Stop): string[] {
-  const lines: string[] = [];
+/** Whether a street is named just before `span`, in its own line or in the two above. */
+export function followsStreet(page: JobPage, {cell, start}: Span): boolean {
+  const previousLine = findPreviousLine(page, cell);
+  const earlierLine = previousLine && findPreviousLine(page, previousLine);
+  return hasStreet(
+    [earlierLine?.text, previousLine?.text, cell.text.slice(0, start)].join(
+      ',',
+    ),
+  );
+}
+
+/** Joins the text before the postcode and the lines above it, back to the heading. Skips contact details. */
+function readColumn(page: JobPage, stop: Stop): string {
+  let text = '';
   let cell: Cell | undefined = stop.cell;
-  for (let count = 0; cell && count < MAX_LINE_COUNT; count++) {
+  for (let lineCount = 0; cell && lineCount < MAX_LINE_COUNT; lineCount++) {
     const end = cell === stop.cell ? stop.start : cell.text.length;
-    const kind = getCaptionKind(page, cell);
-    const labels = page.getLabels(cell).filter(label => label.end <= end);
-    const heading = labels
-      .filter(
-        label =>
-          HEADING_KINDS.includes(label.kind) &&
-          label.kind === stop.heading?.kind,
-      )
-      .at(-1);
-    const previousPostcode =
-      stop.previousPostcode?.cell === cell ? stop.previousPostcode : undefined;
-    const captionEnd = findLeadingCaption(page, cell)
-      ? cell.text.lastIndexOf(':', end) + 1 || end
-      : 0;
+    const addressStart = findAddressStart(page, stop, {cell, start: 0, end});
+    const kind = getCaptionKind(page, cell) ?? 'addressPart';
     if (
-      heading ||
+      addressStart > 0 ||
       cell === stop.cell ||
-      !kind ||
       ADDRESS_KINDS.includes(kind)
     ) {
-      lines.unshift(
-        cell.text
-          .slice(
-            Math.max(captionEnd, heading?.end ?? 0, previousPostcode?.end ?? 0),
-            end,
-          )
-          .trim(),
-      );
+      const captionEnd = findLeadingCaption(page, cell)
+        ? cell.text.lastIndexOf(':', end) + 1 || end
+        : 0;
+      const line = cell.text.slice(Math.max(addressStart, captionEnd), end);
+      text = line + (isWrappedLine(cell.text) ? ' ' : ',') + text;
     } else if (kind !== 'contact') {
       break;
     }
-    if (
-      heading ??
-      previousPostcode ??
-      (stop.heading && areLevel(stop.heading.cell, cell))
-    ) {
-      break;
-    }
-    cell = findPreviousLine(page, cell);
+    const isFirstLine: boolean =
+      addressStart > 0 ||
+      (stop.heading !== undefined && areLevel(stop.heading.cell, cell));
+    cell = isFirstLine ? undefined : findPreviousLine(page, cell);
   }
-  return lines;
+  return text;
 }
 
-/** Lists the cells between the heading's column and the postcode, for a table with a column for each part. */
-function listRowLines(page: JobPage, {cell, heading}: Stop): string[] {
-  if (!heading) {
-    return [];
-  }
+/** Returns the end of the last heading or postcode in `line`, or 0 if it has none. */
+function findAddressStart(
+  page: JobPage,
+  {heading, previousPostcode}: Stop,
+  line: Span,
+): number {
+  const headings = page
+    .getLabels(line.cell)
+    .filter(({kind, end}) => kind === heading?.kind && end <= line.end);
+  return Math.max(
+    headings.at(-1)?.end ?? 0,
+    previousPostcode?.cell === line.cell ? previousPostcode.end : 0,
+  );
+}
+
+/** Joins the cells between the heading's column and the postcode, for a table with a column for each part. */
+function readRow(page: JobPage, {cell, heading}: Stop): string {
   return (page.rows[cell.rowIndex] ?? [])
     .filter(
       other =>
+        heading &&
         other.right > heading.cell.left &&
         other.left < cell.left &&
         !findLeadingCaption(page, other),
@@ -117,30 +102,24 @@ function listRowLines(page: JobPage, {cell, heading}: Stop): string[] {
         nextLine &&
         page.rows[nextLine.rowIndex]?.length === 1 &&
         areAligned(other, nextLine) &&
-        !getCaptionKind(page, nextLine);
+        page.getLabels(nextLine).length === 0;
       return isWrapped ? `${other.text} ${nextLine.text}` : other.text;
-    });
+    })
+    .join(',');
 }
 
 function findPreviousLine(page: JobPage, cell: Cell): Cell | undefined {
   const above = findColumnNeighbor(page, cell, 'above');
-  return above &&
+  const isSameBlock =
+    above &&
     getRowDistance(cell, above) <= MAX_LINE_DISTANCE &&
-    (areAligned(cell, above) || findLeadingCaption(page, above))
-    ? above
-    : undefined;
+    (areAligned(cell, above) || page.getLabels(above)[0]?.start === 0);
+  return isSameBlock ? above : undefined;
 }
 
-/** Returns the kind of the caption that starts `cell` or stands to its left. */
 function getCaptionKind(page: JobPage, cell: Cell): JobLabelKind | undefined {
   const [firstLabel] = page.getLabels(cell);
-  if (firstLabel?.kind === 'contact' && firstLabel.start === 0) {
-    return firstLabel.kind;
-  }
-  const left = findRowNeighbor(page, cell, 'left');
-  const leftCaption =
-    left && !/\d|:./.test(left.text)
-      ? findLeadingCaption(page, left)
-      : undefined;
-  return (findLeadingCaption(page, cell) ?? leftCaption)?.kind;
+  const startsWithContact =
+    firstLabel?.kind === 'contact' && firstLabel.start === 0;
+  return startsWithContact ? 'contact' : findOwnCaption(page, cell)?.kind;
 }

@@ -4,8 +4,8 @@ import {findLabeledValues} from '../labels/valueSlots';
 import type {Span, ValueSpan} from '../layout/span';
 import type {Evidence} from '../ranking';
 import type {JobPage} from './jobVocabulary';
+import {isMailHeader} from './mailHeader';
 
-const MAIL_SENDER_PATTERN = /^From\b.*@/i;
 const MAIL_SENDER_WEIGHT = 3;
 /** No grammar confirms the spelling of a name. */
 const NAME_LEGIBILITY = 0.95;
@@ -13,9 +13,7 @@ const NAME_LEGIBILITY = 0.95;
 /** Finds the person who is named as the coordinator, or who sent or signed the message. */
 export function findCoordinators(page: JobPage): Evidence<string>[] {
   const senderLabels = filterLabels(page, 'pickup')
-    .filter(
-      ({cell, start}) => start === 0 && MAIL_SENDER_PATTERN.test(cell.text),
-    )
+    .filter(label => isMailHeader(page, label))
     .map(label => ({...label, weight: MAIL_SENDER_WEIGHT}));
 
   function parseSlot({cell, start}: Span): ValueSpan<string> | undefined {

@@ -7,49 +7,63 @@ import {VIN_LENGTH} from '@contract/vin';
 import {matchPostcode} from '../formats/postcode';
 import {matchRegistration} from '../formats/registration';
 import {matchVin} from '../formats/vin';
-import type {Page} from '../layout/page';
-import {findOccurrences, getQuality, type Occurrence} from './occurrences';
+import {findOccurrences} from './findOccurrences';
+import {getQuality, type Occurrence} from './occurrence';
+import type {SearchText} from './searchText';
 
 export const MAX_UK_REGISTRATION_LENGTH = 7;
 const MIN_POSTCODE_LENGTH = 5;
 const MAX_POSTCODE_LENGTH = 7;
 const MIN_POSTCODE_QUALITY = 0.015;
-const MISPLACED_SPACE_SCORE = 0.1;
+const MISPLACED_SPACE_SCORE = 0.12;
 /** A VIN is sometimes printed in groups, and its wide letter spacing is often recognized as spaces. */
 const VIN_SPACE_SCORE = 0.6;
+const MIN_VIN_SPACING_SCORE = 0.1;
 
-export function findRegistrations(page: Page, today: PlainDate): Occurrence[] {
-  return findOccurrences(page, {
+// A text needs letters and digits, unless its capitals have the layout of the identifier.
+const REGISTRATION_FILTER =
+  /^(?=.*\d|[A-Z]{2}[IOSZGBTl]{2} ?[A-Z]{3}$)(?=.*[A-Za-z])[^,:/-]+$/;
+const POSTCODE_FILTER = /^(?=.*\d|[A-Z]+ [A-Z]{3}$)(?=.*[A-Za-z])[^,:/-]+$/;
+const VIN_FILTER = /^(?=.{0,2}[A-Za-z])[^,:/*-]+\d[^,:/*-]?\d[^,:/*-]{0,2}$/;
+
+export function findRegistrations(
+  searchTexts: readonly SearchText[],
+  today: PlainDate,
+): Occurrence[] {
+  return findOccurrences(searchTexts, {
     minLength: MIN_REGISTRATION_LENGTH,
     maxLength: MAX_UK_REGISTRATION_LENGTH,
     minEmbeddedLength: MAX_UK_REGISTRATION_LENGTH,
-    filterPattern:
-      /^(?=.*[A-Za-z])(?=.*\d|[A-Z]{2}[IOSZGBTl]{2} ?[A-Z]{3}$)[^ ,.:/-]+(?: [^ ,.:/-]+){0,2}$|^[A-Z]{2}\d\d-[A-Z]{3}$/,
+    filterPattern: REGISTRATION_FILTER,
     match: text => matchRegistration(text, today),
     scoreSpacing: (text, reg) =>
       scoreGroupSpacing(text, formatRegistration(reg)),
   });
 }
 
-export function findVins(page: Page): Occurrence[] {
-  return findOccurrences(page, {
+export function findVins(searchTexts: readonly SearchText[]): Occurrence[] {
+  return findOccurrences(searchTexts, {
     minLength: VIN_LENGTH,
     maxLength: VIN_LENGTH,
     minEmbeddedLength: VIN_LENGTH,
-    filterPattern: /^(?=.{0,2}[A-Za-z])[^,.:/*-]+\d[^,.:/*-]?\d[^,.:/*-]{0,2}$/,
+    filterPattern: VIN_FILTER,
     match: matchVin,
     scoreSpacing: text =>
-      VIN_SPACE_SCORE ** Math.min(4, text.split(' ').length - 1),
+      Math.max(
+        MIN_VIN_SPACING_SCORE,
+        VIN_SPACE_SCORE ** (text.split(/ +/).length - 1),
+      ),
   });
 }
 
-export function findPostcodes(page: Page): Occurrence[] {
-  return findOccurrences(page, {
+export function findPostcodes(
+  searchTexts: readonly SearchText[],
+): Occurrence[] {
+  return findOccurrences(searchTexts, {
     minLength: MIN_POSTCODE_LENGTH,
     maxLength: MAX_POSTCODE_LENGTH,
     minEmbeddedLength: MIN_POSTCODE_LENGTH,
-    filterPattern:
-      /^(?=.*[A-Za-z])(?=.*\d|[A-Z]+ [A-Z]{3}$)[^ ,.:/-]+(?: [^ ,.:/-]+){0,2}$/,
+    filterPattern: POSTCODE_FILTER,
     match: matchPostcode,
     scoreSpacing: scoreGroupSpacing,
   }).filter(postcode => getQuality(postcode) >= MIN_POSTCODE_QUALITY);
@@ -60,7 +74,7 @@ function scoreGroupSpacing(text: string, formattedValue: string): number {
   const firstGroupLength = formattedValue.indexOf(' ');
   let score = 1;
   let length = 0;
-  for (const group of text.split(' ').slice(0, -1)) {
+  for (const group of text.split(/ +/).slice(0, -1)) {
     length += group.length;
     score *= length === firstGroupLength ? 1 : MISPLACED_SPACE_SCORE;
   }

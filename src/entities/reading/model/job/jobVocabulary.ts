@@ -32,7 +32,7 @@ const NUMBER =
   'no|nr|num|number|ref|reference|id|#|ref-no|reference-no|ref-number|reference-number';
 const CODE = 'code|pin|no|number|ref|reference|id|#|key|password|passcode';
 const PLACE =
-  'address|location|point|site|details|postcode|dealer|branch|depot';
+  'address|addr|location|point|site|details|postcode|dealer|branch|depot';
 const COLLECT =
   'collect|collection|collecting|collected|pick-up|picking-up|uplift';
 const DELIVER = 'deliver|delivery|delivering|delivered|drop-off|dropping-off';
@@ -82,13 +82,13 @@ export const JOB_VOCABULARY = createVocabulary<JobLabelKind>([
   {
     kind: 'authCode',
     weight: 150,
-    phrases: `${AUTH}|release ${CODE}, release|collection|movement|job? ${AUTH}, ${AUTH} to release|collect|move`,
+    phrases: `${AUTH}|release|rel ${CODE}, release|collection|movement|job? ${AUTH}, ${AUTH} to release|collect|move`,
   },
   {
     kind: 'authCode',
     weight: 20,
     phrases: `collection|pick-up|gate|gatehouse|security|approval|handover|verification|exit|clearance code|pin|password|passcode,
-      approval|gate-pass no|number|ref, pin code|no|number?, pass code|word`,
+      approval|gate-pass no|number|ref, gate pass:, pin code|no|number?, pass code|word`,
   },
   {
     kind: 'authCode',
@@ -127,36 +127,39 @@ export const JOB_VOCABULARY = createVocabulary<JobLabelKind>([
   {
     kind: 'pickup',
     weight: 80,
-    phrases: `${COLLECT} from|at|${PLACE}?, pick|picking it up, p/u, p/up, coll from?, origin ${PLACE}?,
+    phrases: `${COLLECT} from|at|${PLACE}?, pick|picking it up, p/u|p/up ${PLACE}?, coll from?, origin ${PLACE}?,
       from|start|starting|source|loading|departure ${PLACE}, supplying|sending|releasing|selling|originating|holding dealer|branch|site|depot|retailer,
-      current|vehicle|present location, currently|located|stored at, move|transfer|ship|moving|coming|dispatch from, consignor, place of collection|loading`,
+      current|vehicle|present location, currently, located|stored|held|kept|sat|parked|ready at,
+      move|transfer|ship|moving|coming|dispatch|recover|remove|leave|leaving from, consignor, place of collection|loading`,
   },
-  {kind: 'pickup', weight: 30, phrases: 'from, frm'},
+  {kind: 'pickup', weight: 20, phrases: 'from, frm'},
   {
     kind: 'pickup',
     weight: 6,
     phrases:
-      'start, source, depart|departs|departure|departing, seller, vendor, sender, supplier, col, loading, fetch',
+      'start, source, depart|departs|departure|departing, seller, vendor, sender, supplier, col, load|loading, fetch, is|its at',
   },
   {
     kind: 'dropoff',
     weight: 80,
-    phrases: `${DELIVER}|drop|dropping to|at|${PLACE}?, drop it, d/o, d/off, del to, destination|dest ${PLACE}?,
+    phrases: `${DELIVER}|drop|dropping to|at|${PLACE}?, drop it, d/o, d/off, del to|${PLACE}, dely|deliv|delv ${PLACE}?, destination|dest ${PLACE}?,
       to|end|finish|return|unloading|arrival|onward|final ${PLACE}, receiving|buying|ordering|requesting dealer|branch|site|depot|retailer,
-      move|moving|transfer|ship|going|goes|take|take-it|return|returning|onward to, consignee, place of delivery`,
+      move|moving|transfer|ship|going|goes|drive|bring|take|take-it|deliver-it|return|returning|onward to, be with, consignee, place of delivery`,
   },
-  {kind: 'dropoff', weight: 25, phrases: 'to'},
+  {kind: 'dropoff', weight: 20, phrases: 'to'},
   {
     kind: 'dropoff',
     weight: 6,
     phrases:
-      'end, finish, arrive|arrives|arrival|arriving, buyer, purchaser, recipient, receiver, del, unloading, into',
+      'end, finish, arrive|arrives|arrival|arriving, buyer, purchaser, recipient, receiver, del, unload|unloading, into',
   },
+  {kind: 'pickup', weight: 2, phrases: 'at|on collection'},
+  {kind: 'dropoff', weight: 2, phrases: 'at|on delivery'},
   {
     kind: 'otherAddress',
     weight: 80,
     phrases: `registered|regd|reg|head office|address, invoice|invoices|bill|billing|charge|remit|accounts|correspondence to|address,
-      dvla, paperwork|receipts|documents|pod|post|queries to, registered in england|scotland|wales no?`,
+      dvla, sold to, fuel stop, paperwork|receipts|documents|pod|post|queries to, registered in england|scotland|wales no?`,
   },
   {
     kind: 'signOff',
@@ -198,7 +201,7 @@ export const JOB_VOCABULARY = createVocabulary<JobLabelKind>([
     kind: 'otherVehicle',
     weight: 80,
     phrases: `part exchange|ex|x vehicle|car?, p/x|p/ex vehicle|car?, trade in, swap,
-      courtesy|loan|hire|chase|support|follow|shuttle|old|return|other|tow|towing|recovery|lift car|vehicle|van, transporter|trailer|truck reg|registration,
+      courtesy|loan|hire|chase|support|follow|shuttle|old|return|other|tow|towing|recovery|lift|third-party car|vehicle|van, transporter|trailer|truck reg|registration,
       previous|former|old|original|cherished reg|registration|vrm|plate, previously, formerly, replaces, replacing, instead of, next|previous|last job`,
   },
   {kind: 'otherVehicle', weight: 5, phrases: 'not'},
@@ -212,7 +215,7 @@ export const JOB_VOCABULARY = createVocabulary<JobLabelKind>([
       first registered|reg, printed|issued|acquired|expires|created vehicle? on?, valid from|until|to, contract end|start, end of contract, mot due|expiry?,
       make, model, make model, colour, mileage, odometer, fuel, type, variant, version, engine, body, lot, stock, bay, grade, year, keys, driver, time,
       notes, signature, status, price, fee, rate, buyer account, job type|notes|details|description|status|fee|rate|price,
-      collection and|& delivery, delivery and|& collection, delivery|collection ${FORM}|driver|ltd|services, on|before|after|at|of delivery|collection|arrival,
-      received|signed|delivered|collected by, original, auto, photo, to be|follow|confirm|call|ring|arrange, need|needs|prior|due|up|speak|report|next to`,
+      collection and|& delivery, delivery and|& collection, delivery|collection ${FORM}|driver|ltd|services, before|after|of delivery|collection, on|before arrival,
+      received|signed|delivered|collected by, original, transporter, auto, photo, to follow|confirm|call|ring|arrange|whom, prior|due|up|speak|report|next to`,
   },
 ]);

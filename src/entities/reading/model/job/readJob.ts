@@ -1,26 +1,30 @@
+import {findMaxBy} from '@/shared/lib/array';
 import type {PlainDate} from '@/shared/lib/plainDate';
 import type {Reading} from '../candidate';
-import {findMaxBy} from '../findMaxBy';
 import {labelPage} from '../labels/labeledPage';
 import type {Page} from '../layout/page';
 import {excludeOverlapping} from '../layout/span';
 import {type Evidence, MIN_OFFER_ODDS, rankField} from '../ranking';
+import {followsStreet} from './addressLines';
 import {findCodes} from './codes';
 import {findCoordinators} from './coordinator';
 import {findPostcodes, findRegistrations, findVins} from './identifiers';
-import {JOB_VOCABULARY} from './jobVocabulary';
+import {JOB_VOCABULARY, type JobPage} from './jobVocabulary';
+import {getQuality, type Occurrence} from './occurrence';
 import {isUnmistakable} from './registrationOdds';
+import {weighRegistrations} from './registrations';
 import {readRoute} from './route';
 import {findScheduledDates} from './scheduledDate';
+import {createSearchTexts} from './searchText';
 import {describeStops} from './stops';
-import {weighRegistrations, weighVins} from './vehicle';
+import {weighVins} from './vins';
 
 interface JobContext {
   today: PlainDate;
   /** False for pasted text. */
   isRecognized: boolean;
-  /** The least height of the characters of a number plate. Infinite if the page cannot show one. */
-  minPlateHeight: number;
+  /** The least height of the characters of a number plate. Set only for a scan of a vehicle. */
+  minPlateHeight?: number;
 }
 
 /** A code with lower odds, such as one after "No.", counts only on a page that has a route. */
@@ -32,61 +36,53 @@ export function readJob(
   {today, isRecognized, minPlateHeight}: JobContext,
 ): Reading {
   const page = labelPage(unlabeledPage, JOB_VOCABULARY);
+  const searchTexts = createSearchTexts(page);
 
-  const vins = weighVins(page, findVins(page));
+  const vins = weighVins(page, findVins(searchTexts), isRecognized);
   const likelyVins = vins.filter(isLikely);
-  const postcodes = excludeOverlapping(findPostcodes(page), likelyVins);
-  const regOccurrences = excludeOverlapping(
-    findRegistrations(page, today),
+  const possiblePostcodes = excludeOverlapping(
+    findPostcodes(searchTexts),
+    likelyVins,
+  );
+  const possibleRegs = excludeOverlapping(
+    findRegistrations(searchTexts, today),
     likelyVins,
   );
   const codes = findCodes(page, {
     identifiers: [
       ...likelyVins,
-      ...regOccurrences.filter(isUnmistakable),
-      ...postcodes.filter(({cell, value}) => cell.text.includes(value)),
+      ...possibleRegs.filter(isUnmistakable),
+      ...possiblePostcodes.filter(postcode =>
+        isUnmistakablePostcode(page, postcode),
+      ),
     ],
     isRecognized,
   });
-  const likelyCodes = codes.filter(
-    ({odds}) => odds >= MIN_STANDALONE_CODE_ODDS,
-  );
-  const regs = weighRegistrations(
-    page,
-    excludeOverlapping(regOccurrences, likelyCodes),
-    {
-      postcodes,
-      vin: findMaxBy(likelyVins, ({odds}) => odds),
-      minPlateHeight,
-    },
-  );
+  const likelyCodes = Object.values(codes).flat().filter(isStandaloneCode);
+  const {regs, postcodes} = weighRegistrations(page, {
+    regs: excludeOverlapping(possibleRegs, likelyCodes),
+    postcodes: excludeOverlapping(possiblePostcodes, likelyCodes),
+    vin: findMaxBy(likelyVins, ({odds}) => odds),
+    minPlateHeight,
+  });
 
-  const fields = [...likelyVins, ...likelyCodes, ...regs.filter(isLikely)];
-  const firstField = findMaxBy(fields, ({cell}) => -cell.rowIndex);
-  const route = readRoute(
-    page,
-    describeStops(
-      page,
-      excludeOverlapping(postcodes, fields),
-      firstField?.cell.rowIndex ?? 0,
-    ),
+  const firstField = findMaxBy(
+    [...likelyVins, ...likelyCodes, ...regs.filter(isLikely)],
+    ({cell}) => -cell.rowIndex,
   );
+  const route = readRoute(page, describeStops(page, postcodes, firstField));
+  const bestReg = findMaxBy(regs, ({odds}) => odds)?.value;
   const hasRoute = Boolean(route.pickupPostcode ?? route.dropoffPostcode);
-  const offeredCodes = hasRoute ? codes : likelyCodes;
+  const isOffered = (code: Evidence<string>): boolean =>
+    isStandaloneCode(code) || (hasRoute && code.value !== bestReg);
   const isJob = hasRoute || likelyCodes.length > 0;
 
   return {
-    ...rankField(
-      'jobNumber',
-      offeredCodes.filter(({kind}) => kind === 'jobNumber'),
-    ),
+    ...rankField('jobNumber', codes.jobNumber.filter(isOffered)),
     ...rankField('reg', regs),
     ...rankField('vin', vins),
     ...route,
-    ...rankField(
-      'authCode',
-      offeredCodes.filter(({kind}) => kind === 'authCode'),
-    ),
+    ...rankField('authCode', codes.authCode.filter(isOffered)),
     ...(isJob && rankField('coordinatorName', findCoordinators(page))),
     ...(isJob && rankField('scheduledDate', findScheduledDates(page, today))),
   };
@@ -94,4 +90,18 @@ export function readJob(
 
 function isLikely({odds}: Evidence<string>): boolean {
   return odds >= MIN_OFFER_ODDS;
+}
+
+function isStandaloneCode({odds}: Evidence<string>): boolean {
+  return odds >= MIN_STANDALONE_CODE_ODDS;
+}
+
+/** Whether it is printed with its space, or starts a line of an address. */
+function isUnmistakablePostcode(page: JobPage, postcode: Occurrence): boolean {
+  return (
+    postcode.cell.text.includes(postcode.value) ||
+    (postcode.start === 0 &&
+      getQuality(postcode) === 1 &&
+      followsStreet(page, postcode))
+  );
 }

@@ -1,5 +1,5 @@
 import {MAX_UK_REGISTRATION_LENGTH} from './identifiers';
-import {getQuality, type Occurrence} from './occurrences';
+import {getQuality, type Occurrence} from './occurrence';
 
 /** Words, units and model badges that form a valid registration with a number beside them. */
 const COMMON_WORDS = new Set(
@@ -16,6 +16,8 @@ const COMMON_WORDS = new Set(
 const UNLABELED_ODDS = 20;
 /** For each character less than seven. Short registrations look like road numbers and model names. */
 const SHORTNESS_FACTOR = 0.3;
+/** So much text fits one of the older formats that any flaw counts heavily against it. */
+const OLDER_FORMAT_EXPONENT = 1.5;
 const COMMON_WORD_FACTOR = 0.004;
 const MIN_UNMISTAKABLE_QUALITY = 0.3;
 
@@ -24,7 +26,7 @@ export function getUnlabeledOdds(reg: Occurrence): number {
   return (
     UNLABELED_ODDS *
     getQuality(reg) *
-    reg.plausibility *
+    (isCurrentFormat(reg) ? 1 : getQuality(reg) ** OLDER_FORMAT_EXPONENT) *
     SHORTNESS_FACTOR ** (MAX_UK_REGISTRATION_LENGTH - reg.value.length) *
     (hasCommonWord(reg) && !isUnmistakable(reg) ? COMMON_WORD_FACTOR : 1)
   );
@@ -32,12 +34,13 @@ export function getUnlabeledOdds(reg: Occurrence): number {
 
 /** Whether it is a well-printed registration in the current format, which little else resembles. */
 export function isUnmistakable(reg: Occurrence): boolean {
-  return (
-    /^[A-Z]{2}\d\d[A-Z]{3}$/.test(reg.value) &&
-    getQuality(reg) >= MIN_UNMISTAKABLE_QUALITY
-  );
+  return isCurrentFormat(reg) && getQuality(reg) >= MIN_UNMISTAKABLE_QUALITY;
 }
 
 function hasCommonWord({value}: Occurrence): boolean {
   return value.split(/\d+/).some(letters => COMMON_WORDS.has(letters));
+}
+
+function isCurrentFormat({value}: Occurrence): boolean {
+  return /^[A-Z]{2}\d\d[A-Z]{3}$/.test(value);
 }

@@ -6,6 +6,7 @@ import {findLabeledValues} from '../labels/valueSlots';
 import {indexByCell} from '../layout/span';
 import {type Evidence, FULL_LEGIBILITY} from '../ranking';
 import type {JobPage} from './jobVocabulary';
+import {isMailHeader} from './mailHeader';
 
 const RELATIVE_DAY_PATTERN = /\b(?:(today)|tomorrow|tmrw)\b/gi;
 /** Room for a weekday between a label and its date. */
@@ -37,10 +38,11 @@ export function findScheduledDates(
           !slot.cell.text.slice(slot.start, start).includes(':'),
       ),
   );
+  // Later entries replace earlier ones, so a date keeps 0 only if none of its labels is for the job.
   const oddsByDate = new Map([
     ...labeledDates.map(({value}) => [value, 0] as const),
     ...labeledDates
-      .filter(({label}) => label.kind === 'date')
+      .filter(({label}) => label.kind === 'date' && !isMailHeader(page, label))
       .map(({value, odds}) => [value, odds] as const),
   ]);
   return dates.map(date => ({

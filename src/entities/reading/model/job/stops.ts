@@ -1,10 +1,14 @@
-import {sumBy} from '@/shared/lib/array';
-import {findMaxBy} from '../findMaxBy';
-import {filterLabels, type Label} from '../labels/labeledPage';
+import {sumBy, findMaxBy} from '@/shared/lib/array';
+import {
+  filterLabels,
+  findLeadingCaption,
+  type Label,
+} from '../labels/labeledPage';
 import {matchSections} from '../labels/sections';
-import {getSpanText, indexByCell, type Span} from '../layout/span';
+import {indexByCell, type Span} from '../layout/span';
 import type {JobLabelKind, JobPage} from './jobVocabulary';
-import {getQuality, type Occurrence} from './occurrences';
+import {isMailHeader} from './mailHeader';
+import {getQuality, type Occurrence} from './occurrence';
 
 export type Role = 'pickup' | 'dropoff';
 
@@ -26,19 +30,26 @@ export interface Stop extends Occurrence {
 const DVLA_DISTRICT = 'SA99 ';
 /** A postcode of at least this quality is certainly one. */
 const VALID_QUALITY = 0.12;
-const MAIL_HEADER_ROW_OFFSETS = [-2, -1, 1, 2];
+const MAX_LETTERHEAD_ROW_COUNT = 3;
+/** A word such as "Start" gives no role to an address on a page that has nothing else of a job. */
+const MIN_LONE_HEADING_WEIGHT = 10;
 
-/** `firstFieldRowIndex` is the row of the first registration, VIN or code, if the page has one. */
+/** `firstField` is the first registration, VIN or code, if the page has one. */
 export function describeStops(
   page: JobPage,
   postcodes: readonly Occurrence[],
-  firstFieldRowIndex: number,
+  firstField: Span | undefined,
 ): Stop[] {
   const values = postcodes.map(postcode => ({
     ...postcode,
     validity: Math.min(1, getQuality(postcode) / VALID_QUALITY),
   }));
-  const matches = matchSections(listAddressHeadings(page), values);
+  const firstFieldRowIndex = firstField?.cell.rowIndex ?? 0;
+  const isLoneAddress = !firstField && values.length === 1;
+  const headings = listAddressHeadings(page, firstFieldRowIndex).filter(
+    ({weight}) => !isLoneAddress || weight >= MIN_LONE_HEADING_WEIGHT,
+  );
+  const matches = matchSections(headings, values);
   const getMatches = indexByCell(
     matches.map(match => ({...match.value, ...match})),
   );
@@ -72,20 +83,27 @@ export function describeStops(
   const officePostcodes = new Set(
     stops.filter(stop => stop.isOffRoute).map(stop => stop.value),
   );
-  const hasIssuerSite = filterLabels(page, 'issuerSite').length > 0;
-  return stops.map(stop =>
-    stop.isLetterhead && !hasIssuerSite && officePostcodes.has(stop.value)
-      ? {...stop, isOffRoute: true}
-      : stop,
-  );
+  return isIssuedAtPickup(page)
+    ? stops
+    : stops.map(stop =>
+        stop.isLetterhead && officePostcodes.has(stop.value)
+          ? {...stop, isOffRoute: true}
+          : stop,
+      );
 }
 
-/** Leaves out the From and To of an e-mail header. */
-function listAddressHeadings(page: JobPage): Label<JobLabelKind>[] {
-  const mailHeaderRows = new Set(
-    filterLabels(page, 'mailHeader')
-      .filter(label => label.start === 0)
-      .map(label => label.cell.rowIndex),
+/** Whether the vehicle is at the address in the letterhead, as on a release note. */
+export function isIssuedAtPickup(page: JobPage): boolean {
+  return filterLabels(page, 'issuerSite').length > 0;
+}
+
+function listAddressHeadings(
+  page: JobPage,
+  firstFieldRowIndex: number,
+): Label<JobLabelKind>[] {
+  const letterheadRowCount = Math.min(
+    firstFieldRowIndex,
+    MAX_LETTERHEAD_ROW_COUNT,
   );
   return filterLabels(
     page,
@@ -94,16 +112,18 @@ function listAddressHeadings(page: JobPage): Label<JobLabelKind>[] {
     'site',
     'otherAddress',
     'signOff',
-  ).filter(label => {
-    const {text, rowIndex} = label.cell;
-    const isMailHeader =
-      label.start === 0 &&
-      /^(?:from|to)$/i.test(getSpanText(label)) &&
-      (text.includes('@') ||
-        (!/\d/.test(text) &&
-          MAIL_HEADER_ROW_OFFSETS.some(offset =>
-            mailHeaderRows.has(rowIndex + offset),
-          )));
-    return !isMailHeader;
-  });
+  ).filter(
+    label =>
+      !isMailHeader(page, label) &&
+      !(label.cell.rowIndex < letterheadRowCount && isPartOfName(page, label)),
+  );
+}
+
+/** As in "Northern Vehicle Delivery". */
+function isPartOfName(page: JobPage, {cell, start, end}: Label): boolean {
+  return (
+    /^[A-Z][\w& ]*[A-Z]$/.test(cell.text.slice(0, start + 1)) &&
+    !/[:\d]/.test(cell.text.slice(end)) &&
+    !findLeadingCaption(page, cell)
+  );
 }

@@ -1,22 +1,16 @@
 import type {Cell} from '../layout/page';
-import type {Span} from '../layout/span';
+import {getSpanText, type Span} from '../layout/span';
 import {getWordBoundary} from '../layout/wordBoundary';
-import {
-  findSimilarTerm,
-  foldText,
-  type Term,
-  type Vocabulary,
-} from './vocabulary';
+import {matchMisspelledCaption} from './misspelledCaption';
+import {foldText, type Phrase, type Vocabulary} from './vocabulary';
 
-export interface Phrase<Kind extends string> extends Span, Term<Kind> {}
-
-/** A phrase this long is unlikely to occur by chance, in part of a word or with a wrong character. */
+/** A phrase this long is unlikely to occur by chance in part of a word. */
 const DISTINCTIVE_LENGTH = 5;
-const TWO_EDIT_LENGTH = 11;
-const MAX_CAPTION_LENGTH = 26;
-const INEXACT_FACTOR = 0.6;
-/** A run of letters this long has lost its spaces. */
-const UNSPACED_RUN_PATTERN = /[Aa]{15}/;
+const MIN_CAPTION_LENGTH = 4;
+const MIN_CHAINED_LENGTH = 3;
+const PART_OF_WORD_FACTOR = 0.6;
+/** A very long word, or one that runs into a capital or a digit, shows that spaces were lost. */
+const UNSPACED_RUN_PATTERN = /[Aa]{15}|aa[A9]/;
 
 /** Finds the phrases of `vocabulary` in a cell, left to right, preferring the longest at each position. */
 export function findPhrases<Kind extends string>(
@@ -26,15 +20,19 @@ export function findPhrases<Kind extends string>(
   const foldedText = foldText(cell.text);
   const isUnspaced = UNSPACED_RUN_PATTERN.test(cell.characterClasses);
   const phrases: Phrase<Kind>[] = [];
+  const adjoinsPhrase = ({start, end}: Span): boolean =>
+    phrases.at(-1)?.end === start ||
+    listMatchesAt(cell, foldedText, end, vocabulary).some(
+      next => next.end - end >= DISTINCTIVE_LENGTH,
+    );
+
   let start = 0;
   while (start < foldedText.length) {
-    const phrase = matchPhraseAt(
-      cell,
-      foldedText,
-      start,
-      vocabulary,
-      isUnspaced,
-    );
+    const matches = listMatchesAt(cell, foldedText, start, vocabulary);
+    const phrase =
+      matches.length > 0
+        ? chooseMatch(matches, isUnspaced, adjoinsPhrase)
+        : undefined;
     if (phrase) {
       phrases.push(phrase);
     }
@@ -46,78 +44,69 @@ export function findPhrases<Kind extends string>(
     : phrases;
 }
 
-function matchPhraseAt<Kind extends string>(
+/** Lists the phrases that begin at `start`, longest first, whatever the spaces. */
+function listMatchesAt<Kind extends string>(
   cell: Cell,
   foldedText: string,
   start: number,
   vocabulary: Vocabulary<Kind>,
-  isUnspaced: boolean,
-): Phrase<Kind> | undefined {
-  let wholeWords: Phrase<Kind> | undefined;
-  let partOfWord: Phrase<Kind> | undefined;
+): Phrase<Kind>[] {
+  const matches: Phrase<Kind>[] = [];
   let node = vocabulary.children.get(foldedText.charAt(start));
   for (let end = start + 1; node; end++) {
     if (node.term && !isPartOfCode({cell, start, end})) {
-      const {kind, weight} = node.term;
-      const startBoundary = getWordBoundary(cell.characterClasses, start);
-      const endBoundary = getWordBoundary(cell.characterClasses, end);
-      const hasSpace = foldedText.slice(start, end).includes(' ');
-      const isDistinctive = end - start >= DISTINCTIVE_LENGTH;
-      if (startBoundary !== 'none' && endBoundary !== 'none') {
-        wholeWords = {cell, start, end, kind, weight};
-      } else if (
-        isUnspaced
-          ? isDistinctive || endBoundary === 'caseChange'
-          : isDistinctive && !hasSpace && startBoundary !== endBoundary
-      ) {
-        partOfWord = {cell, start, end, kind, weight: weight * INEXACT_FACTOR};
-      }
+      matches.unshift({
+        cell,
+        start,
+        end,
+        kind: node.term.kind,
+        weight: node.term.weight,
+      });
     }
     while (foldedText[end] === ' ') {
       end++;
     }
     node = node.children.get(foldedText.charAt(end));
   }
-  return wholeWords ?? partOfWord;
+  return matches;
+}
+
+/** A match inside a word counts, with less weight, only if something suggests that a space was lost there. */
+function chooseMatch<Kind extends string>(
+  matches: readonly Phrase<Kind>[],
+  isUnspaced: boolean,
+  adjoinsPhrase: (match: Span) => boolean,
+): Phrase<Kind> | undefined {
+  const wholeWords = matches.find(match => countWordBoundaries(match) === 2);
+  const partOfWord = matches.find(match => {
+    const {cell, start, end} = match;
+    const length = end - start;
+    const isCaption =
+      length >= MIN_CAPTION_LENGTH &&
+      /^ ?(?::|\.\.|$)/.test(cell.text.slice(end));
+    if (isCaption || (length >= MIN_CHAINED_LENGTH && adjoinsPhrase(match))) {
+      return true;
+    }
+    return isUnspaced
+      ? length >= DISTINCTIVE_LENGTH ||
+          getWordBoundary(cell.characterClasses, end) === 'caseChange'
+      : length >= DISTINCTIVE_LENGTH &&
+          countWordBoundaries(match) === 1 &&
+          !getSpanText(match).includes(' ');
+  });
+  return partOfWord &&
+    (!wholeWords || (isUnspaced && partOfWord.end > wholeWords.end))
+    ? {...partOfWord, weight: partOfWord.weight * PART_OF_WORD_FACTOR}
+    : wholeWords;
+}
+
+function countWordBoundaries({cell, start, end}: Span): number {
+  return [start, end].filter(
+    index => getWordBoundary(cell.characterClasses, index) !== 'none',
+  ).length;
 }
 
 /** Folding makes words of some codes: `T0`, `1D`, `L07`. */
 function isPartOfCode({cell, start, end}: Span): boolean {
   return /^(?:.?9|9.)$|9 ?9/.test(cell.characterClasses.slice(start, end));
-}
-
-/** Matches the words that start a cell against the vocabulary, allowing for recognition errors. */
-function matchMisspelledCaption<Kind extends string>(
-  cell: Cell,
-  foldedText: string,
-  exactPhrases: readonly Span[],
-  vocabulary: Vocabulary<Kind>,
-): Phrase<Kind> | undefined {
-  const caption = foldedText.slice(0, cell.text.search(/:| [£\d]|$/)).trimEnd();
-  const key = caption.replace(/ /g, '');
-  const exactText = exactPhrases
-    .map(({start, end}) => caption.slice(start, end))
-    .join('');
-  if (
-    key.length < DISTINCTIVE_LENGTH ||
-    key.length > MAX_CAPTION_LENGTH ||
-    /\d/.test(cell.text.slice(0, caption.length)) ||
-    exactText.replace(/ /g, '').length >= key.length - 2
-  ) {
-    return undefined;
-  }
-  const term =
-    findSimilarTerm(vocabulary, key, 1) ??
-    (key.length >= TWO_EDIT_LENGTH
-      ? findSimilarTerm(vocabulary, key, 2)
-      : undefined);
-  return (
-    term && {
-      cell,
-      start: 0,
-      end: caption.length,
-      kind: term.kind,
-      weight: term.weight * INEXACT_FACTOR,
-    }
-  );
 }

@@ -1,4 +1,4 @@
-import {findMaxBy} from '../findMaxBy';
+import {findMaxBy} from '@/shared/lib/array';
 import {type Amount, findAmounts} from '../formats/amount';
 import {findColumnNeighbor, findRowNeighbor} from '../layout/neighbors';
 import type {Cell, Page} from '../layout/page';
@@ -8,7 +8,13 @@ import {
   indexByCell,
   type ValueSpan,
 } from '../layout/span';
-import {type Label, type LabeledPage, labelPage} from './labeledPage';
+import {
+  findLeadingCaption,
+  findOwnCaption,
+  type Label,
+  type LabeledPage,
+  labelPage,
+} from './labeledPage';
 import type {Vocabulary} from './vocabulary';
 
 export type AmountSpan = ValueSpan<Amount>;
@@ -24,9 +30,10 @@ export interface LabeledAmounts<Kind extends string> {
   amounts: AmountSpan[];
   /** The kinds of all labels in the caption: TOTAL and SAVINGS in "TOTAL SAVINGS 1.80". */
   captionKinds: Kind[];
-  isBelowLabel: boolean;
+  isInColumn: boolean;
 }
 
+const LEADING_WORD_PATTERN = /^[^\d£]*[A-Za-z]{4}/;
 const MAX_CELL_COUNT = 6;
 /** In text heights. Monospaced words are often recognized as separate lines. */
 const MAX_CAPTION_GAP = 2;
@@ -49,7 +56,7 @@ export function createAmountPage<Kind extends string>(
   };
 }
 
-/** Returns the amounts that follow `label` in its row, up to the next caption, or else the one below it. */
+/** Returns the amounts that follow `label` in its row, up to the next caption, or else the one in its column. */
 export function findLabeledAmounts<Kind extends string>(
   page: AmountPage<Kind>,
   label: Label<Kind>,
@@ -61,15 +68,19 @@ export function findLabeledAmounts<Kind extends string>(
     if ('value' in item) {
       amounts.push(item);
     } else if (amounts.length === 0 && areOneCaption(captionCell, item.cell)) {
-      captionKinds.push(item.kind);
+      captionKinds.push(...(isCounted(item) ? [] : [item.kind]));
       captionCell = item.cell;
     } else {
       break;
     }
   }
   return amounts.length > 0
-    ? {amounts, captionKinds, isBelowLabel: false}
-    : {amounts: findAmountBelow(page, label), captionKinds, isBelowLabel: true};
+    ? {amounts, captionKinds, isInColumn: false}
+    : {
+        amounts: findAmountInColumn(page, label),
+        captionKinds,
+        isInColumn: true,
+      };
 }
 
 /** Lists `label` and the labels before it in the same caption. */
@@ -113,33 +124,44 @@ function listFollowingItems<Kind extends string>(
   );
 }
 
-function findAmountBelow<Kind extends string>(
+function findAmountInColumn<Kind extends string>(
   page: AmountPage<Kind>,
   label: Label<Kind>,
 ): AmountSpan[] {
-  const extent =
-    page.getLabels(label.cell).length > 1 ? getSpanExtent(label) : label.cell;
-  const nextRow = page.rows[label.cell.rowIndex + 1] ?? [];
-  const below =
-    nextRow.length === 1 && page.rows[label.cell.rowIndex]?.length === 1
-      ? nextRow[0]
-      : findColumnNeighbor(page, label.cell, 'below', extent);
-  if (!below || /^[^\d£]*[A-Za-z]{4}/.test(below.text)) {
-    return [];
-  }
-  const left = findRowNeighbor(page, below, 'left');
-  const hasOwnCaption =
-    page.getLabels(below)[0]?.start === 0 ||
-    (left &&
-      page.getLabels(left).some(({isCaption}) => isCaption) &&
-      !/\d/.test(left.text));
-  const amount = findMaxBy(
-    page.getAmounts(below),
-    other => -getHorizontalGap(extent, getSpanExtent(other)),
+  const {cell} = label;
+  const extent = page.getLabels(cell).length > 1 ? getSpanExtent(label) : cell;
+  // A label on a row of its own may belong to a figure that is also alone, wherever that is aligned.
+  const [loneBelow, loneAbove] = [1, -1].map(offset => {
+    const row = page.rows[cell.rowIndex + offset];
+    return row?.length === 1 && page.rows[cell.rowIndex]?.length === 1
+      ? row[0]
+      : undefined;
+  });
+  const amountCell = [
+    loneBelow ?? findColumnNeighbor(page, cell, 'below', extent),
+    findLeadingCaption(page, cell) && loneAbove,
+  ].find(
+    other =>
+      other &&
+      page.getAmounts(other).length > 0 &&
+      !LEADING_WORD_PATTERN.test(other.text) &&
+      page.getLabels(other)[0]?.start !== 0 &&
+      !findOwnCaption(page, other),
   );
-  return amount && !hasOwnCaption ? [amount] : [];
+  const amount =
+    amountCell &&
+    findMaxBy(
+      page.getAmounts(amountCell),
+      other => -getHorizontalGap(extent, getSpanExtent(other)),
+    );
+  return amount ? [amount] : [];
 }
 
 function areOneCaption(first: Cell, second: Cell): boolean {
   return getHorizontalGap(first, second) <= MAX_CAPTION_GAP * first.height;
+}
+
+/** Whether the label is a unit after a count, as in "TOTAL (3 ITEMS)". */
+function isCounted({cell, start}: Label): boolean {
+  return /\d ?$/.test(cell.text.slice(0, start));
 }

@@ -1,8 +1,9 @@
 import {sumBy} from '@/shared/lib/array';
+import {findRowNeighbor} from '../layout/neighbors';
 import type {Cell, Page} from '../layout/page';
 import {indexByCell} from '../layout/span';
-import {findPhrases, type Phrase} from './findPhrases';
-import type {Vocabulary} from './vocabulary';
+import {findPhrases} from './findPhrases';
+import type {Phrase, Vocabulary} from './vocabulary';
 
 export interface Label<Kind extends string = string> extends Phrase<Kind> {
   /** True if it is set as a caption or a heading, false if it is part of a sentence or a name. */
@@ -22,6 +23,9 @@ const QUALIFIED_FACTOR = 0.6;
 const SENTENCE_FACTOR = 0.4;
 /** Nothing, an item number, or the end of a sentence or of another field. */
 const CAPTION_PREFIX_PATTERN = /^\W*(?:\w\W+)?$|[|•·;] ?$|\w{3}\. $/;
+
+/** One or two words. */
+const QUALIFIER_PATTERN = /^[A-Z][A-Za-z]{1,12} ?(?:[A-Za-z]{1,12} )?$/;
 
 export function labelPage<Kind extends string>(
   page: Page,
@@ -56,6 +60,19 @@ export function findLeadingCaption<Kind extends string>(
   return hasCaption ? labels.find(({start}) => start <= 1) : undefined;
 }
 
+/** Returns the caption that starts `cell`, or that stands alone to its left. */
+export function findOwnCaption<Kind extends string>(
+  page: LabeledPage<Kind>,
+  cell: Cell,
+): Label<Kind> | undefined {
+  const left = findRowNeighbor(page, cell, 'left');
+  const isLeftBare = left && !/\d|:./.test(left.text);
+  return (
+    findLeadingCaption(page, cell) ??
+    (isLeftBare ? findLeadingCaption(page, left) : undefined)
+  );
+}
+
 function createLabel<Kind extends string>(
   phrase: Phrase<Kind>,
   isHeaderRow: boolean,
@@ -64,7 +81,11 @@ function createLabel<Kind extends string>(
   if (CAPTION_PREFIX_PATTERN.test(cell.text.slice(0, start))) {
     return {...phrase, isCaption: true};
   }
-  const isCaption = isHeaderRow || /^[ .)]*:/.test(cell.text.slice(end));
+  const endsShortCell =
+    end >= cell.text.length - 1 &&
+    QUALIFIER_PATTERN.test(cell.text.slice(0, start));
+  const isCaption =
+    isHeaderRow || endsShortCell || /^[ .)]*:/.test(cell.text.slice(end));
   return {
     ...phrase,
     isCaption,

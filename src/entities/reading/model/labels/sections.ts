@@ -1,4 +1,4 @@
-import {findMaxBy} from '../findMaxBy';
+import {findMaxBy} from '@/shared/lib/array';
 import {areLevel, getRowDistance} from '../layout/neighbors';
 import {
   compareReadingOrder,
@@ -25,6 +25,8 @@ const SEARCH_RADIUS = 12;
 const MIN_BOUNDARY_WEIGHT = 12;
 /** Where the column of a heading ends, as a share of the distance to the next heading in its row. */
 const COLUMN_SPLIT = 0.55;
+const TITLE_ROW_COUNT = 3;
+const TITLE_HEIGHT_RATIO = 1.5;
 
 // Distances are in text heights.
 const CAPTION_DECAY = 0.93;
@@ -87,6 +89,7 @@ function getAffinity(
   }
   if (
     !precedes(heading, value) ||
+    isOutOfReach(heading, value) ||
     boundaries.some(boundary => separates(boundary, heading, value))
   ) {
     return 0;
@@ -122,6 +125,17 @@ function getColumnAffinity({cell}: Label, value: Span): number {
   return 1 / (1 + gap / halvingDistance);
 }
 
+/** Only a caption applies to another column. A word in a sentence or in a page title does not. */
+function isOutOfReach({cell, isCaption}: Label, value: Span): boolean {
+  const isTitle =
+    cell.rowIndex < TITLE_ROW_COUNT &&
+    cell.height > TITLE_HEIGHT_RATIO * value.cell.height;
+  return (
+    (isTitle || (!isCaption && !areLevel(cell, value.cell))) &&
+    getHorizontalGap(cell, value.cell) > cell.height
+  );
+}
+
 /** A heading in brackets describes what comes before it: "LS1 4AP (collection)". */
 function isSuffix({cell, start, end}: Label): boolean {
   return (
@@ -150,6 +164,7 @@ function separates(boundary: Label, heading: Label, value: Span): boolean {
   }
   const isInLine =
     boundary.cell === value.cell ||
+    boundary.cell === heading.cell ||
     (boundary.isCaption &&
       (areLevel(boundary.cell, heading.cell) ||
         getHorizontalGap(boundary.cell, heading.cell) < 0));

@@ -1,4 +1,4 @@
-import {findMaxBy} from '../findMaxBy';
+import {findMaxBy} from '@/shared/lib/array';
 import {findMatches} from '../formats/textMatch';
 import {
   findColumnNeighbor,
@@ -7,16 +7,21 @@ import {
   getRowDistance,
 } from '../layout/neighbors';
 import type {Cell} from '../layout/page';
-import {getSpanExtent, type Span} from '../layout/span';
-import {findLeadingCaption, type Label, type LabeledPage} from './labeledPage';
+import {getHorizontalGap, getSpanExtent, type Span} from '../layout/span';
+import {
+  findLeadingCaption,
+  findOwnCaption,
+  type Label,
+  type LabeledPage,
+} from './labeledPage';
 
 /** A span that may start with the value of a label. */
-export interface Slot extends Span {
+interface Slot extends Span {
   /** From 0 to 1: how firmly the layout ties it to the label. */
   affinity: number;
 }
 
-export interface LabeledValue<Value> {
+interface LabeledValue<Value> {
   label: Label;
   value: Value;
   odds: number;
@@ -26,14 +31,18 @@ export interface LabeledValue<Value> {
 const FILLER_PATTERN =
   /^(?:\([^)\d]{0,30}\)|\)(?!\d)|[^A-Za-z\d£$§)\]]|(?:is|was|will be)(?![a-z]))*/;
 /** More words of the label: "code for the gate is 4471". */
-const LABEL_TAIL_PATTERN = /^[A-Za-z /']{1,32}?(?::| is )/;
+const LABEL_TAIL_PATTERN = /^[A-Za-z /']{1,32}?(?::|is ?(?=[A-Z\d]))/;
 /** The second line of a wrapped header. */
 const WRAPPED_HEADER_PATTERN = /^(?:no|number|code|ref|reference|id|mark)\W*$/i;
 const MAX_UNKNOWN_TAIL_LENGTH = 20;
+/** In text heights. Past this gap, a figure below a label is likelier than the cell to its right. */
+const MAX_PAIR_GAP = 10;
+/** In text heights. A cell that starts this far left of its header holds several columns. */
+const MIN_MERGED_ROW_OFFSET = 4;
 /** A value above its caption must be this much nearer to it than the next row is. */
 const ABOVE_DISTANCE_RATIO = 0.75;
 
-const UNKNOWN_TAIL_AFFINITY = 0.25;
+const UNKNOWN_TAIL_AFFINITY = 0.3;
 const BELOW_AFFINITY = 0.7;
 const ABOVE_AFFINITY = 0.2;
 
@@ -56,38 +65,24 @@ export function findLabeledValues<Value>(
 
 /** Lists where the value of `label` may be, likeliest first: after it, to its right, then in its column. */
 function listSlots(page: LabeledPage, label: Label): Slot[] {
-  const {cell} = label;
-  const inlineSlot = createSlot(cell, label.end, 1);
+  const {cell, end, isCaption} = label;
+  const inlineSlot = createSlot(cell, end, 1);
   if (inlineSlot.start === cell.text.length) {
-    return [...listRightSlots(page, label), ...listColumnSlots(page, label)];
+    return listOuterSlots(page, label);
   }
-  const remainder = cell.text.slice(inlineSlot.start);
   const nextCaption = page
     .getLabels(cell)
-    .find(other => other.start >= label.end && other.isCaption);
-  const tailEnd =
-    label.end +
-    (LABEL_TAIL_PATTERN.exec(cell.text.slice(label.end))?.[0].length ?? 0);
-  const slots = [inlineSlot];
-  if (
-    tailEnd > inlineSlot.start &&
-    tailEnd < (nextCaption?.start ?? cell.text.length)
-  ) {
-    slots.push(createSlot(cell, tailEnd, UNKNOWN_TAIL_AFFINITY));
-  }
-  if (!label.isCaption || /\d|:./.test(cell.text.slice(label.end))) {
+    .find(other => other.start >= end && other.isCaption);
+  const slots = [inlineSlot, ...listTailSlots(page, label, nextCaption)];
+  if (!isCaption || /\d|:./.test(cell.text.slice(end))) {
     return slots;
   }
   if (nextCaption) {
     slots.push(...listColumnSlots(page, label));
   }
-  if (remainder.length <= MAX_UNKNOWN_TAIL_LENGTH) {
-    const outerSlots = [
-      ...listRightSlots(page, label),
-      ...listColumnSlots(page, label),
-    ];
+  if (cell.text.length - inlineSlot.start <= MAX_UNKNOWN_TAIL_LENGTH) {
     slots.push(
-      ...outerSlots.map(slot => ({
+      ...listOuterSlots(page, label).map(slot => ({
         ...slot,
         affinity: slot.affinity * UNKNOWN_TAIL_AFFINITY,
       })),
@@ -96,11 +91,38 @@ function listSlots(page: LabeledPage, label: Label): Slot[] {
   return slots;
 }
 
-function listRightSlots(page: LabeledPage, label: Label): Slot[] {
+/** The slot after more words of the label, which may run onto the next line. */
+function listTailSlots(
+  page: LabeledPage,
+  {cell, end}: Label,
+  nextCaption: Label | undefined,
+): Slot[] {
+  const nextLine = nextCaption ? undefined : findNextLine(page, cell);
+  const tail = LABEL_TAIL_PATTERN.exec(
+    cell.text.slice(end, nextCaption?.start) + (nextLine?.text ?? ''),
+  );
+  if (!tail) {
+    return [];
+  }
+  const index = end + tail[0].length;
+  return nextLine && index >= cell.text.length && !cell.text.endsWith(':')
+    ? [createSlot(nextLine, index - cell.text.length, UNKNOWN_TAIL_AFFINITY)]
+    : [createSlot(cell, index, UNKNOWN_TAIL_AFFINITY)];
+}
+
+function listOuterSlots(page: LabeledPage, label: Label): Slot[] {
   const right = findRowNeighbor(page, label.cell, 'right');
-  return right && !findLeadingCaption(page, right)
-    ? [createSlot(right, 0, 1)]
-    : [];
+  const columnSlots = listColumnSlots(page, label);
+  if (!right || findLeadingCaption(page, right)) {
+    return columnSlots;
+  }
+  const isOtherColumn =
+    getHorizontalGap(label.cell, right) > MAX_PAIR_GAP * label.cell.height &&
+    columnSlots.some(({cell}) => /^\S*\d/.test(cell.text));
+  const rightSlot = createSlot(right, 0, 1);
+  return isOtherColumn
+    ? [...columnSlots, rightSlot]
+    : [rightSlot, ...columnSlots];
 }
 
 function listColumnSlots(page: LabeledPage, label: Label): Slot[] {
@@ -121,24 +143,16 @@ function listColumnSlots(page: LabeledPage, label: Label): Slot[] {
     above &&
     !cell.text.endsWith(':') &&
     getRowDistance(cell, above) < ABOVE_DISTANCE_RATIO * belowDistance &&
-    !hasOwnCaption(page, above)
+    !findOwnCaption(page, above)
   ) {
     slots.push(createSlot(above, 0, ABOVE_AFFINITY));
   }
-  if (below && !hasOwnCaption(page, below)) {
+  if (below && !findOwnCaption(page, below)) {
     slots.push(
       createSlot(below, findColumnStart(below, extent.left), BELOW_AFFINITY),
     );
   }
   return slots;
-}
-
-function hasOwnCaption(page: LabeledPage, cell: Cell): boolean {
-  const left = findRowNeighbor(page, cell, 'left');
-  return Boolean(
-    findLeadingCaption(page, cell) ??
-    (left && !/\d|:./.test(left.text) && findLeadingCaption(page, left)),
-  );
 }
 
 /** Returns the index of the word nearest to `left`, since a row of values may be recognized as one line. */
@@ -147,7 +161,7 @@ function findColumnStart(cell: Cell, left: number): number {
     findMatches(cell.text, /\S+/g, match => match[0]),
     word => -Math.abs(getSpanExtent({cell, ...word}).left - left),
   );
-  const isMergedRow = left - cell.left > 4 * cell.height;
+  const isMergedRow = left - cell.left > MIN_MERGED_ROW_OFFSET * cell.height;
   return isMergedRow ? (nearestWord?.start ?? 0) : 0;
 }
 

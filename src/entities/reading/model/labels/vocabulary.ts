@@ -1,10 +1,15 @@
+import type {Span} from '../layout/span';
+
 export interface Term<Kind extends string> {
   kind: Kind;
   /** The odds that a value under this label is of its kind. */
   weight: number;
 }
 
-export interface VocabularyEntry<Kind extends string> extends Term<Kind> {
+/** An occurrence of a term. */
+export interface Phrase<Kind extends string> extends Span, Term<Kind> {}
+
+interface VocabularyEntry<Kind extends string> extends Term<Kind> {
   /**
    * Comma-separated phrases. `|` separates the alternatives for one word, and a trailing `?` makes
    * the word optional: `job|booking ref? no` is "job no", "booking no", "job ref no" and "booking ref no".
@@ -40,35 +45,11 @@ export function createVocabulary<Kind extends string>(
 /** Maps case and look-alikes to one character, and punctuation within a phrase to spaces. The length is unchanged. */
 export function foldText(text: string): string {
   return text
-    .replace(/[^A-Za-z\d#&:,]/g, ' ')
+    .replace(/[^A-Za-z\d#&:]/g, ' ')
     .toLowerCase()
     .replace(/[l1]/g, 'i')
     .replace(/0/g, 'o')
     .replace(/5/g, 's');
-}
-
-/** Returns the term of a phrase within `maxEditCount` insertions, deletions and substitutions of `key`. */
-export function findSimilarTerm<Kind extends string>(
-  node: Vocabulary<Kind>,
-  key: string,
-  maxEditCount: number,
-): Term<Kind> | undefined {
-  if (key === '' && node.term) {
-    return node.term;
-  }
-  const remainder = key.slice(1);
-  const matchingChild = node.children.get(key.charAt(0));
-  let term =
-    matchingChild && findSimilarTerm(matchingChild, remainder, maxEditCount);
-  if (term || maxEditCount === 0) {
-    return term;
-  }
-  node.children.forEach(child => {
-    term ??=
-      findSimilarTerm(child, remainder, maxEditCount - 1) ??
-      findSimilarTerm(child, key, maxEditCount - 1);
-  });
-  return term ?? findSimilarTerm(node, remainder, maxEditCount - 1);
 }
 
 function expandPhrase(phrase: string): string[] {

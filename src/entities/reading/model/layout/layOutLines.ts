@@ -1,12 +1,14 @@
 import {sumBy} from '@/shared/lib/array';
 import {collapseWhitespace} from '@/shared/lib/text';
 import type {TextLine} from '@/shared/services/textRecognizer';
+import {findMatches} from '../formats/textMatch';
 import {createPage, type Fragment, MAX_CELL_LENGTH, type Page} from './page';
 import {assertReadableSize} from './sizeLimit';
 import {estimateSkew, type Skew} from './skew';
 
 /** The least height of a character, relative to its width. */
 const MIN_ASPECT_RATIO = 1.2;
+const TABLE_RULE_PATTERN = /(?<![^ ])\|(?![^ ])/g;
 
 /** Arranges recognized lines in rows and cells. Throws a UserFacingError past the size limit. */
 export function layOutLines(lines: readonly TextLine[]): Page {
@@ -14,14 +16,24 @@ export function layOutLines(lines: readonly TextLine[]): Page {
     sumBy(lines, line => line.text.length),
     lines.length,
   );
-  const usableLines = lines
-    .map(line => ({
-      ...line,
-      text: collapseWhitespace(line.text).slice(0, MAX_CELL_LENGTH),
-    }))
-    .filter(isUsableLine);
+  const usableLines = lines.flatMap(splitAtTableRules).filter(isUsableLine);
   const skew = estimateSkew(usableLines);
   return createPage(usableLines.map(line => deskewLine(line, skew)));
+}
+
+function splitAtTableRules(line: TextLine): TextLine[] {
+  const text = collapseWhitespace(line.text).slice(0, MAX_CELL_LENGTH);
+  const characterWidth = line.width / text.length;
+  return findMatches(
+    text.replace(TABLE_RULE_PATTERN, ' '),
+    /\S+(?: \S+)*/g,
+    match => match[0],
+  ).map(({value, start, end}) => ({
+    ...line,
+    text: value,
+    x: line.x + start * characterWidth,
+    width: (end - start) * characterWidth,
+  }));
 }
 
 function isUsableLine({text, x, y, width, height}: TextLine): boolean {

@@ -1,4 +1,4 @@
-import {findMaxBy} from '../findMaxBy';
+import {findMaxBy} from '@/shared/lib/array';
 import type {Cell, Page} from './page';
 import {type Extent, getHorizontalGap} from './span';
 

@@ -26,14 +26,14 @@ export const RECEIPT_VOCABULARY = createVocabulary<ReceiptLabelKind>([
   {
     kind: 'total',
     weight: 20,
-    phrases:
-      'total|totals amount|amt|sale|sales|fare|price|cost|charge|fee|gross|payment?, ttl, tot',
+    phrases: `total|totals amount|amt|sale|sales|fare|price|cost|charge|fee|gross|payment?, ttl, tot,
+      tatal|fotal|jotal|lotal|totel|tota|otal`,
   },
   {
     kind: 'total',
     weight: 5,
     phrases:
-      'amount, amt, sale, paid, payment, fare, price, fee, charge|charged, cost, toll, purchase, due, payable',
+      'amount, amt, sale, paid, payment, fare, price, fee, charge|charged, cost, toll, purchase, due, payable, sum of, received with thanks',
   },
   {
     kind: 'total',
@@ -56,13 +56,13 @@ export const RECEIPT_VOCABULARY = createVocabulary<ReceiptLabelKind>([
   {
     kind: 'tendered',
     weight: 1,
-    phrases: 'cash, tender|tendered, received, inserted, given',
+    phrases: 'cash, tender|tendered, received, accepted, inserted, given',
   },
   {kind: 'change', weight: 1, phrases: 'change due|given?'},
   {
     kind: 'excluded',
     weight: 1,
-    phrases: `${TAX}, ex|exc|excl|excluding|exclusive|before, taxable, item|items, qty|quantity, litres|ltrs|volume, kwh, energy|energies,
+    phrases: `${TAX}, ex|exc|excl|excluding|exclusive|before, taxable, item|items, qty|quantity, description, litres|ltrs|volume, kwh, energy|energies,
       points|pts, worth, reward|rewards, loyalty, clubcard, nectar, qualifying, spend, cash back, pre auth|authorised|authorisation, limit, max|maximum, min|minimum,
       penalty, fine, up to, per, unit, rate, deposit, tip, gratuity, service|booking|admin|transaction|card|bag|delivery charge|fee,
       previous|remaining|opening|new|card|account|available balance, gift card, lost ticket, time, duration, distance, miles, this year|month`,
