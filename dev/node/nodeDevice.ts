@@ -2,12 +2,14 @@ import type {SqlJsStatic} from 'sql.js';
 import type {KeyValueStore} from '@/shared/services/keyValueStore';
 import type {Services} from '@/shared/services/services';
 import {createMemoryBackend} from '../../test/fakes/memoryBackend';
+import {createMemoryBackupApi} from '../../test/fakes/memoryBackupApi';
 import {
   type Conditions,
   type ConditionsStore,
   createConditionsStore,
 } from '../fakes/conditions';
 import {createConditionServices} from '../fakes/conditionServices';
+import {createFakeBackgroundTask} from '../fakes/fakeBackgroundTask';
 import {webCryptography} from '../fakes/webCryptography';
 import {createNodeFileSystem} from './nodeFileSystem';
 import {createNodeImageProcessor} from './nodeImageProcessor';
@@ -38,6 +40,8 @@ export function createNodeDevice(options: NodeDeviceOptions): NodeDevice {
     services: {
       ...createConditionServices(conditions),
       backend: createMemoryBackend(conditions),
+      backgroundTask: createFakeBackgroundTask(),
+      backupApi: createMemoryBackupApi(conditions),
       CameraView: () => null,
       clipboard: {
         readText: async () => clipboardText,

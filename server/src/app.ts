@@ -1,5 +1,6 @@
 import {fastify, type FastifyInstance} from 'fastify';
 import {registerAddressRoute} from './address/addressRoute';
+import {registerBackupRoutes} from './backup/backupRoutes';
 import type {ServerContext} from './context';
 import {SECOND_MS} from './duration';
 import {HttpError} from './errors';
@@ -31,6 +32,7 @@ export async function createApp(
   });
   await registerCallerLimits(app, pool);
 
+  registerBackupRoutes(app, context);
   registerHealthRoute(app, context);
   registerVehicleRoute(app, context);
   registerAddressRoute(app, context);

@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createHttpBackend} from '@/shared/api/httpBackend';
+import {createHttpBackupApi} from '@/shared/api/httpBackupApi';
 import {createHttpClient} from '@/shared/api/httpClient';
 import type {Services} from '@/shared/services/services';
+import {createDeviceBackgroundTask} from './deviceBackgroundTask';
 import {deviceBilling} from './deviceBilling';
 import {DeviceCameraView} from './DeviceCameraView';
 import {deviceClipboard} from './deviceClipboard';
@@ -30,6 +32,8 @@ export function createDeviceServices(serverUrl: string | undefined): Services {
 
   return {
     backend: createHttpBackend(httpClient),
+    backgroundTask: createDeviceBackgroundTask(),
+    backupApi: createHttpBackupApi(httpClient),
     billing: deviceBilling,
     CameraView: DeviceCameraView,
     clipboard: deviceClipboard,

@@ -4,6 +4,7 @@ import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import type {Services} from '@/shared/services/services';
 import type {ConditionsStore} from '../../fakes/conditions';
 import {createConditionServices} from '../../fakes/conditionServices';
+import {createFakeBackgroundTask} from '../../fakes/fakeBackgroundTask';
 import {webCryptography} from '../../fakes/webCryptography';
 import {BrowserCameraView} from './BrowserCameraView';
 import {BrowserDateTimePicker} from './BrowserDateTimePicker';
@@ -31,6 +32,7 @@ export async function createBrowserServices(
   return {
     ...createConditionServices(conditions),
     ...createServerServices(conditions),
+    backgroundTask: createFakeBackgroundTask(),
     CameraView: props =>
       createElement(BrowserCameraView, {...props, fileSystem}),
     clipboard: {

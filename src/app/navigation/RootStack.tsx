@@ -1,6 +1,10 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {AboutScreen} from '@/features/about/ui/AboutScreen';
+import {BackupScreen} from '@/features/backup/ui/BackupScreen';
+import {FileBackupScreen} from '@/features/backup/ui/FileBackupScreen';
+import {RestoreCodeScreen} from '@/features/backup/ui/RestoreCodeScreen';
+import {RestoreScreen} from '@/features/backup/ui/RestoreScreen';
 import {DamagePhotoScreen} from '@/features/handover/ui/DamagePhotoScreen';
 import {HandoverScreen} from '@/features/handover/ui/HandoverScreen';
 import {SignatureScreen} from '@/features/handover/ui/SignatureScreen';
@@ -31,6 +35,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="ExportLog" getComponent={() => ExportLogScreen} />
       <Stack.Screen name="DamagePhoto" getComponent={() => DamagePhotoScreen} />
       <Stack.Screen name="Handover" getComponent={() => HandoverScreen} />
+      <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+      <Stack.Screen name="FileBackup" getComponent={() => FileBackupScreen} />
       <Stack.Screen name="JobDetail" getComponent={() => JobDetailScreen} />
       <Stack.Screen name="JobForm" getComponent={() => JobFormScreen} />
       <Stack.Screen name="LegEditor" getComponent={() => LegEditorScreen} />
@@ -56,6 +62,8 @@ export function RootStack(): ReactElement {
         // A stroke to the right would otherwise start iOS's back gesture.
         options={{gestureEnabled: false}}
       />
+      <Stack.Screen name="Restore" getComponent={() => RestoreScreen} />
+      <Stack.Screen name="RestoreCode" getComponent={() => RestoreCodeScreen} />
       <Stack.Screen name="Upgrade" getComponent={() => UpgradeScreen} />
       <Stack.Screen name="WalkRound" getComponent={() => WalkRoundScreen} />
     </Stack.Navigator>

@@ -24,6 +24,8 @@ export type StackRoutes = {
   ExportLog: undefined;
   DamagePhoto: {jobId: string; mark: NumberedMark};
   Handover: {jobId: string; stop: Stop};
+  Backup: undefined;
+  FileBackup: undefined;
   JobDetail: {jobId: string};
   JobForm: {
     source?: JobFormSource;
@@ -44,6 +46,8 @@ export type StackRoutes = {
   PhotoEditor: {photo: Photo};
   PhotoGrid: {job: Job};
   Signature: {jobId: string; stop: Stop};
+  Restore: undefined;
+  RestoreCode: undefined;
   Upgrade: {reason?: UpgradeReason};
   WalkRound: {jobId: string; stop: Stop; shot?: Shot};
 };

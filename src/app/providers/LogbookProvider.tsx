@@ -7,6 +7,8 @@ import {
   TEXT_SCALES,
 } from '@/entities/settings/model/settings';
 import {EntitlementStoreContext} from '@/entities/subscription/model/useIsPro';
+import {BackupManagerContext} from '@/features/backup/model/useBackupManager';
+import {useBackupScheduler} from '@/features/backup/model/useBackupScheduler';
 import {FileStoreContext} from '@/shared/files/fileStore';
 import type {Logbook} from '../startup/openLogbook';
 import {useMaintenance} from '../startup/useMaintenance';
@@ -26,6 +28,7 @@ export function LogbookProvider({
     settings => settings.textSize,
   );
   useMaintenance(logbook);
+  useBackupScheduler(logbook.backupManager);
 
   return (
     <DatabaseProvider database={logbook.database}>
@@ -33,7 +36,11 @@ export function LogbookProvider({
         <SettingsStoreContext value={logbook.settingsStore}>
           <EntitlementStoreContext value={logbook.entitlementStore}>
             <TextScaleContext value={TEXT_SCALES[textSize]}>
-              <DictationProvider>{children}</DictationProvider>
+              <DictationProvider>
+                <BackupManagerContext value={logbook.backupManager}>
+                  {children}
+                </BackupManagerContext>
+              </DictationProvider>
             </TextScaleContext>
           </EntitlementStoreContext>
         </SettingsStoreContext>

@@ -1,5 +1,6 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
+import {BackupReminder} from '@/features/backup/ui/BackupReminder';
 import {JobList} from '@/features/job-list/ui/JobList';
 import {MonthlyUsage} from '@/features/job-list/ui/MonthlyUsage';
 import {Screen} from '@/shared/ui/Screen';
@@ -10,6 +11,7 @@ export function JobsScreen({
 }: BottomTabScreenProps<TabRoutes, 'Jobs'>): ReactElement {
   return (
     <Screen title="Jobs" headerActions={<MonthlyUsage />}>
+      <BackupReminder />
       <JobList createdJobId={route.params?.createdJobId} />
     </Screen>
   );

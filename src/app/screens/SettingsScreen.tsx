@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {AboutLink} from '@/features/about/ui/AboutLink';
+import {BackupSection} from '@/features/backup/ui/BackupSection';
 import {ExportLogSection} from '@/features/pdf-export/ui/ExportLogSection';
 import {DriverSection} from '@/features/preferences/ui/DriverSection';
 import {PreferencesSection} from '@/features/preferences/ui/PreferencesSection';
@@ -13,6 +14,7 @@ export function SettingsScreen(): ReactElement {
       <ScrollBody>
         <DriverSection />
         <PreferencesSection />
+        <BackupSection />
         <ExportLogSection />
         <SubscriptionSection />
         <AboutLink />

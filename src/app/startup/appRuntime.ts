@@ -1,3 +1,4 @@
+import {runBackgroundUpload} from '@/features/backup/model/backupScheduler';
 import type {Services} from '@/shared/services/services';
 import {switchToNewDatabase} from './databaseName';
 import {type Logbook, openLogbook} from './openLogbook';
@@ -14,7 +15,7 @@ export interface AppRuntime {
 export function createAppRuntime(services: Services): AppRuntime {
   let logbookPromise: Promise<Logbook> | null = null;
 
-  return {
+  const runtime: AppRuntime = {
     services,
     getLogbook() {
       logbookPromise ??= openLogbook(services).catch(error => {
@@ -28,4 +29,9 @@ export function createAppRuntime(services: Services): AppRuntime {
       logbookPromise = null;
     },
   };
+  services.backgroundTask.registerHandler(async signal => {
+    const {backupManager} = await runtime.getLogbook();
+    await runBackgroundUpload(backupManager, signal);
+  });
+  return runtime;
 }

@@ -6,6 +6,10 @@ import {
   type EntitlementStore,
   loadEntitlementStore,
 } from '@/entities/subscription/model/entitlement';
+import {
+  type BackupManager,
+  openBackupManager,
+} from '@/features/backup/model/backupManager';
 import {type Database, openDatabase} from '@/shared/db/database';
 import {type FileStore, openFileStore} from '@/shared/files/fileStore';
 import type {Services} from '@/shared/services/services';
@@ -17,13 +21,11 @@ export interface Logbook {
   fileStore: FileStore;
   settingsStore: SettingsStore;
   entitlementStore: EntitlementStore;
+  backupManager: BackupManager;
 }
 
-export async function openLogbook({
-  sqlDriver,
-  fileSystem,
-  keyValueStore,
-}: Services): Promise<Logbook> {
+export async function openLogbook(services: Services): Promise<Logbook> {
+  const {sqlDriver, fileSystem, keyValueStore} = services;
   const [databaseName, settingsStore, entitlementStore] = await Promise.all([
     getDatabaseName(keyValueStore),
     loadSettingsStore(keyValueStore),
@@ -31,5 +33,9 @@ export async function openLogbook({
   ]);
   const database = await openDatabase(sqlDriver, databaseName);
   const fileStore = await openFileStore(database, fileSystem);
-  return {database, fileStore, settingsStore, entitlementStore};
+  const stores = {database, fileStore, settingsStore, entitlementStore};
+  return {
+    ...stores,
+    backupManager: await openBackupManager({...stores, services}),
+  };
 }

@@ -67,7 +67,7 @@ export function createHttpBackend(httpClient: HttpClient): Backend {
 }
 
 /** A proxy or a Wi-Fi sign-in page can respond in place of the server. */
-function validateBody<Body>(body: unknown, schema: Schema<Body>): Body {
+export function validateBody<Body>(body: unknown, schema: Schema<Body>): Body {
   if (!schema.isValidSync(body, {strict: true})) {
     throw new ApiError('unavailable');
   }

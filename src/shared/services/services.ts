@@ -1,6 +1,8 @@
 import type {ComponentType} from 'react';
 import {createRequiredContext} from '@/shared/lib/createRequiredContext';
 import type {Backend} from './backend';
+import type {BackgroundTask} from './backgroundTask';
+import type {BackupApi} from './backupApi';
 import type {Billing} from './billing';
 import type {CameraViewProps} from './camera';
 import type {Clipboard} from './clipboard';
@@ -23,6 +25,8 @@ import type {TextRecognizer} from './textRecognizer';
 /** Everything that the app needs from its platform. The entry point injects it. */
 export interface Services {
   backend: Backend;
+  backgroundTask: BackgroundTask;
+  backupApi: BackupApi;
   billing: Billing;
   CameraView: ComponentType<CameraViewProps>;
   clipboard: Clipboard;

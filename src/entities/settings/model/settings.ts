@@ -15,6 +15,9 @@ export interface Settings {
   distanceUnit: DistanceUnit;
   textSize: keyof typeof TEXT_SCALES;
   alwaysOpenNewJob: boolean;
+  cloudBackupOn: boolean;
+  /** Makes a backup file the reminder's first offer. */
+  driveBackupOn: boolean;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -23,6 +26,8 @@ export const DEFAULT_SETTINGS: Settings = {
   distanceUnit: 'mi',
   textSize: 'standard',
   alwaysOpenNewJob: false,
+  cloudBackupOn: false,
+  driveBackupOn: false,
 };
 
 export type SettingsStore = PersistedStore<Settings>;

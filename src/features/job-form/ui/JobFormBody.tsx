@@ -13,6 +13,7 @@ import {AddressSection} from './AddressSection';
 import {DetailsSection} from './DetailsSection';
 import {IdentifiersCard} from './IdentifiersCard';
 import {PaySection} from './PaySection';
+import {RestoreLink} from './RestoreLink';
 import {ScanJobSheetButton} from './ScanButtons';
 import {SpeakJobButton} from './SpeakJobButton';
 import {VehicleSection} from './VehicleSection';
@@ -42,6 +43,7 @@ export function JobFormBody({
           onPress={save.run}
         />
       }>
+      {!recentValues.lastJob && <RestoreLink />}
       <View className="flex-row flex-wrap gap-2">
         <ScanJobSheetButton />
         <SpeakJobButton form={form} recentValues={recentValues} />

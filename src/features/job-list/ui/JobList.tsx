@@ -37,6 +37,11 @@ export function JobList({createdJobId}: JobListProps): ReactElement {
         title="No jobs yet"
         message="Log your first collection. It is kept on this phone and needs no signal.">
         <Button icon={Plus} label="New Job" onPress={openNewJob} />
+        <Button
+          variant="link"
+          label="Restore from a backup"
+          onPress={() => navigation.navigate('Restore')}
+        />
       </EmptyState>
     );
   }

@@ -1,0 +1,141 @@
+import {v4 as createUuid} from 'uuid';
+import {getLondonDate} from '@/shared/lib/londonTime';
+import {type BackupTask, createSubtask} from '../backupContext';
+import {assertRevision, readLogCounts} from '../backupState';
+import {
+  evictUnreferencedFileEntries,
+  FILE_CACHE_TABLE,
+  visitFileEntries,
+} from '../fileEntryRepository';
+import {readFilePart} from '../format/fileParts';
+import {createHead, type Head} from '../format/head';
+import {createGroupPart, storeIndexParts} from '../format/indexParts';
+import {serializeRecords} from '../format/recordParts';
+import {assertFreeSpace} from '../freeSpace';
+import {listGroupIndexes, listGroupRecords} from '../recordRepository';
+import {planVolumes} from './planVolumes';
+import {getVolumeIndex, MAX_VOLUME_BYTE_COUNT} from './volumeFormat';
+import {createVolumeWriter, type VolumeWriter} from './volumeWriter';
+
+const ROWS_PROGRESS_FRACTION = 0.3;
+
+export interface WrittenVolume {
+  /** In the cache. It is removed when the next volume is written, or else at the next launch. */
+  path: string;
+  /** From 1. */
+  volumeNumber: number;
+  volumeCount: number;
+}
+
+/** Writes the whole log, one volume at a time. The backup counts once `exportVolume` has resolved for all. */
+export async function writeBackupFiles(
+  task: BackupTask,
+  exportVolume: (volume: WrittenVolume) => Promise<void>,
+  maxVolumeByteCount = MAX_VOLUME_BYTE_COUNT,
+): Promise<void> {
+  const {
+    database,
+    cipher,
+    services: {fileSystem},
+  } = task;
+  const directory = task.fileStore.createTemporaryPath('backup');
+  const workingPath = `${directory}/volume`;
+  const counts = await readLogCounts(database);
+
+  async function startVolume(): Promise<VolumeWriter> {
+    await fileSystem.removePath(directory);
+    await fileSystem.createDirectory(directory);
+    return createVolumeWriter(task, workingPath);
+  }
+
+  async function writeVolumes(): Promise<Head> {
+    let writer = await startVolume();
+    const rootName = await writeRows(
+      createSubtask(task, 0, ROWS_PROGRESS_FRACTION),
+      writer,
+    );
+    const head = createHead(task, counts, {id: createUuid(), rootName});
+    // Writing the rows cached every file of the log, so the cache now lists exactly those.
+    await evictUnreferencedFileEntries(database);
+    const {splitPaths, fileCount, byteCount} = await planVolumes(
+      database,
+      writer.getByteCount(),
+      maxVolumeByteCount,
+    );
+    await assertFreeSpace(fileSystem, Math.min(byteCount, maxVolumeByteCount));
+
+    async function finishVolume(volumeIndex: number): Promise<void> {
+      await assertRevision(database, counts.revision);
+      await writer.appendManifest({head, volumeIndex, splitPaths});
+      const numbering = {
+        volumeNumber: volumeIndex + 1,
+        volumeCount: splitPaths.length + 1,
+      };
+      const path = `${directory}/${formatFileName(head, numbering)}`;
+      await fileSystem.moveFile(workingPath, path);
+      await exportVolume({path, ...numbering});
+    }
+
+    const {onProgress} = createSubtask(task, ROWS_PROGRESS_FRACTION, 1);
+    let writtenCount = 0;
+    await visitFileEntries(database, FILE_CACHE_TABLE, async file => {
+      if (splitPaths.includes(file.path)) {
+        await finishVolume(getVolumeIndex(splitPaths, file.path) - 1);
+        writer = await startVolume();
+      }
+      for (const partIndex of file.partNames.keys()) {
+        await writer.appendPart(await readFilePart(task, file, partIndex));
+      }
+      onProgress(++writtenCount / fileCount);
+    });
+    await finishVolume(splitPaths.length);
+    return head;
+  }
+
+  const {createdAt} = await writeVolumes().catch(async error => {
+    await fileSystem.removePath(directory);
+    throw error;
+  });
+  // A file under another code, saved before a restore, is not this phone's own backup.
+  await database.writeSilently([
+    {
+      sql: 'UPDATE backupState SET fileRevision = ?, fileBackupAt = ?, reminderDueAt = NULL WHERE keyId = ?',
+      params: [counts.revision, createdAt, cipher.keyId],
+    },
+  ]);
+}
+
+/** Writes every record and the index, and resolves to the name of the root. */
+async function writeRows(
+  task: BackupTask,
+  writer: VolumeWriter,
+): Promise<string> {
+  const groupIndexes = await listGroupIndexes(task.database);
+  const groupNames: string[] = [];
+  for (const groupIndex of groupIndexes) {
+    const keys = await listGroupRecords(task.database, groupIndex);
+    const records = await serializeRecords(task, keys);
+    const groupPart = await createGroupPart(task.cipher, {
+      groupIndex,
+      records: records.map(record => record.entry),
+    });
+    for (const part of [
+      ...records.flatMap(record => record.parts),
+      groupPart,
+    ]) {
+      await writer.appendPart(part);
+    }
+    groupNames.push(groupPart.name);
+    task.onProgress(groupNames.length / groupIndexes.length);
+  }
+  return storeIndexParts(task.cipher, groupNames, writer.appendPart);
+}
+
+function formatFileName(
+  {createdAt}: Head,
+  {volumeNumber, volumeCount}: Omit<WrittenVolume, 'path'>,
+): string {
+  const suffix =
+    volumeCount > 1 ? `-file-${volumeNumber}-of-${volumeCount}` : '';
+  return `Platebook-${getLondonDate(createdAt)}${suffix}.platebook`;
+}

@@ -1,0 +1,39 @@
+import {isProActive} from '@/entities/subscription/model/entitlement';
+import {HOUR_MS, MINUTE_MS} from '@/shared/lib/duration';
+import type {BackupContext} from './backupContext';
+import {type BackupStatus, hasCloudChanges} from './backupStatus';
+
+export const UPLOAD_INTERVAL_MS = 15 * MINUTE_MS;
+
+const FIRST_RETRY_DELAY_MS = MINUTE_MS;
+const MAX_RETRY_DELAY_MS = HOUR_MS;
+
+export function getRetryDelayMs(failureCount: number): number {
+  return Math.min(
+    FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1),
+    MAX_RETRY_DELAY_MS,
+  );
+}
+
+/** Returns the time until the next automatic upload, or null if none is needed or allowed. */
+export function getUploadDelayMs(
+  {settingsStore, entitlementStore, services}: BackupContext,
+  status: BackupStatus,
+): number | null {
+  const now = services.clock.now();
+  const settings = settingsStore.getState();
+  const isAllowed =
+    settings.cloudBackupOn &&
+    isProActive(entitlementStore.getState(), now) &&
+    !status.hasConflict;
+  if (!isAllowed || !hasCloudChanges(status, settings)) {
+    return null;
+  }
+  const {cloudBackupAt, retryAt} = status;
+  // A backup in the future means that the clock was wrong, which must not suspend backups.
+  const intervalEnd =
+    cloudBackupAt === null || cloudBackupAt > now
+      ? now
+      : cloudBackupAt + UPLOAD_INTERVAL_MS;
+  return Math.max(now, intervalEnd, retryAt) - now;
+}

@@ -1,0 +1,147 @@
+import {switchToNewDatabase} from '@/app/startup/databaseName';
+import {
+  deleteCloudBackup,
+  switchToNewCode,
+} from '@/features/backup/model/backupCommands';
+import {ApiError} from '@/shared/api/apiError';
+import {
+  backUpToCloud,
+  backUpToFiles,
+  restoreFromCloud,
+  restoreFromFiles,
+} from '../../dev/node/backupDriver';
+import {insertJob} from '../support/builders';
+import {
+  type BackupPhone,
+  dumpCloudBackup,
+  dumpLog,
+  openPhone,
+  openPhoneWithJob,
+  restartPhone,
+} from './support/backupPhone';
+
+async function expectConflict(phone: BackupPhone) {
+  const listChecksums = () =>
+    [...phone.uploads.values()].map(upload => upload.checksum);
+  const expectedChecksums = listChecksums();
+
+  await expect(backUpToCloud(phone)).rejects.toThrow('another phone');
+
+  expect(phone.backupManager.statusStore.getState().hasConflict).toBe(true);
+  expect(listChecksums()).toEqual(expectedChecksums);
+}
+
+async function moveToNewPhone() {
+  const oldPhone = await openPhoneWithJob();
+  const newPhone = await openPhone(oldPhone.uploads);
+  const restoreCode = await backUpToCloud(oldPhone);
+  await restoreFromCloud(newPhone, restoreCode);
+  return {oldPhone, newPhone, restoreCode};
+}
+
+test('a log that has never held anything is not uploaded', async () => {
+  const phone = await openPhone();
+
+  await backUpToCloud(phone);
+
+  expect(phone.uploads.size).toBe(0);
+});
+
+test('the new phone continues the backup under the same code', async () => {
+  const {newPhone, restoreCode} = await moveToNewPhone();
+
+  await insertJob(newPhone.database);
+  await backUpToCloud(newPhone);
+
+  expect(await dumpCloudBackup(newPhone.uploads, restoreCode)).toEqual(
+    await dumpLog(newPhone),
+  );
+});
+
+test('the old phone cannot overwrite the backup', async () => {
+  const {oldPhone} = await moveToNewPhone();
+  await insertJob(oldPhone.database);
+
+  await expectConflict(oldPhone);
+});
+
+test('the old phone cannot delete the backup', async () => {
+  const {oldPhone} = await moveToNewPhone();
+
+  await expect(deleteCloudBackup(oldPhone.backupManager)).rejects.toThrow(
+    'another phone',
+  );
+
+  expect(oldPhone.uploads.size).toBeGreaterThan(0);
+});
+
+test('a reinstalled app whose code survived cannot overwrite the backup', async () => {
+  const phone = await openPhoneWithJob();
+  await backUpToCloud(phone);
+  const reinstalled = await openPhone(phone.uploads);
+  reinstalled.services.secretStore = phone.services.secretStore;
+
+  await expectConflict(reinstalled);
+});
+
+test('the log that replaces a corrupt database cannot overwrite the backup', async () => {
+  const phone = await openPhoneWithJob();
+  await backUpToCloud(phone);
+  await switchToNewDatabase(phone.services.keyValueStore);
+  const restarted = await restartPhone(phone);
+  await insertJob(restarted.database);
+
+  await expectConflict(restarted);
+});
+
+test('a log restored from an older file cannot overwrite the backup', async () => {
+  const phone = await openPhoneWithJob();
+  const fileBackup = await backUpToFiles(phone);
+  await insertJob(phone.database);
+  await backUpToCloud(phone);
+
+  await restoreFromFiles(phone, fileBackup);
+
+  await expectConflict(phone);
+});
+
+test('keeping the old phone’s log under a new code leaves both backups whole', async () => {
+  const {oldPhone, newPhone, restoreCode} = await moveToNewPhone();
+  await insertJob(oldPhone.database);
+
+  await switchToNewCode(oldPhone.backupManager);
+  const newCode = await backUpToCloud(oldPhone);
+
+  expect(await dumpCloudBackup(oldPhone.uploads, newCode)).toEqual(
+    await dumpLog(oldPhone),
+  );
+  expect(await dumpCloudBackup(oldPhone.uploads, restoreCode)).toEqual(
+    await dumpLog(newPhone),
+  );
+});
+
+test('a head that reaches the server during the next run is recognized', async () => {
+  const phone = await openPhoneWithJob();
+  const {putHead} = phone.services.backupApi;
+  const putHeadSpy = jest.spyOn(phone.services.backupApi, 'putHead');
+  putHeadSpy
+    .mockRejectedValueOnce(new ApiError('offline'))
+    .mockImplementationOnce(async (...args) => {
+      await putHead(...putHeadSpy.mock.calls[0]!);
+      await putHead(...args);
+    });
+  await expect(backUpToCloud(phone)).rejects.toThrow('no signal');
+  await expect(backUpToCloud(phone)).rejects.toThrow('just changed');
+
+  await expect(backUpToCloud(phone)).resolves.toBeDefined();
+});
+
+test('deleting erases the backup and switches App Cloud off', async () => {
+  const phone = await openPhoneWithJob();
+  await backUpToCloud(phone);
+
+  await deleteCloudBackup(phone.backupManager);
+
+  expect(phone.uploads.size).toBe(0);
+  expect(phone.settingsStore.getState().cloudBackupOn).toBe(false);
+});
