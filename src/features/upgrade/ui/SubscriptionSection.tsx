@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type {ReactElement} from 'react';
-import {Linking, Platform} from 'react-native';
 import {useStore} from 'zustand';
 import {Badge} from '@/components/ui/Badge';
 import {Button} from '@/components/ui/Button';
@@ -21,15 +20,10 @@ import {formatDate} from '@/shared/lib/plainDate';
 import {PRODUCT_IDS} from '@/shared/services/billing';
 import {ListRow} from '@/shared/ui/ListRow';
 import {Section} from '@/shared/ui/Section';
-import {useAction} from '@/shared/ui/useAction';
 import {ValueRow} from '@/shared/ui/ValueRow';
 import {PLANS} from '../model/plans';
+import {useOpenStorePage} from '../model/useOpenStorePage';
 import {useRestorePurchases} from '../model/useRestorePurchases';
-
-const MANAGE_SUBSCRIPTION_URL =
-  Platform.OS === 'ios'
-    ? 'https://apps.apple.com/account/subscriptions'
-    : 'https://play.google.com/store/account/subscriptions';
 
 export function SubscriptionSection(): ReactElement {
   const isPro = useIsPro();
@@ -73,10 +67,7 @@ function FreeStatus(): ReactElement {
 
 function ProStatus(): ReactElement {
   const {productId, expiresAt} = useStore(useEntitlementStore());
-  const manage = useAction(
-    () => Linking.openURL(MANAGE_SUBSCRIPTION_URL),
-    'The store did not open.',
-  );
+  const manage = useOpenStorePage('subscriptions');
   const knownProductId = PRODUCT_IDS.find(id => id === productId);
 
   return (

@@ -10,6 +10,7 @@ import {Notice} from '@/shared/ui/Notice';
 import {Screen} from '@/shared/ui/Screen';
 import {ScrollBody} from '@/shared/ui/ScrollBody';
 import {PLANS} from '../model/plans';
+import {useOpenStorePage} from '../model/useOpenStorePage';
 import {useRestorePurchases} from '../model/useRestorePurchases';
 import {useUpgrade} from '../model/useUpgrade';
 import {PlanOption} from './PlanOption';
@@ -23,7 +24,10 @@ const REASON_MESSAGES = {
 
 export type UpgradeReason = keyof typeof REASON_MESSAGES;
 
-export function UpgradeScreen({route}: ScreenProps<'Upgrade'>): ReactElement {
+export function UpgradeScreen({
+  navigation,
+  route,
+}: ScreenProps<'Upgrade'>): ReactElement {
   const {reason} = route.params;
   const {
     productsQuery,
@@ -33,6 +37,7 @@ export function UpgradeScreen({route}: ScreenProps<'Upgrade'>): ReactElement {
     isPurchasePending,
   } = useUpgrade();
   const restore = useRestorePurchases();
+  const openTerms = useOpenStorePage('terms');
   const isStoreUnavailable = !productsQuery.isFetching && !selectedProduct;
 
   const buyButton = selectedProduct && (
@@ -90,6 +95,14 @@ export function UpgradeScreen({route}: ScreenProps<'Upgrade'>): ReactElement {
           isBusy={restore.isRunning}
           onPress={restore.run}
         />
+        <View className="-mt-3 flex-row flex-wrap justify-center gap-x-8">
+          <Button variant="link" label="Terms of use" onPress={openTerms.run} />
+          <Button
+            variant="link"
+            label="Privacy"
+            onPress={() => navigation.navigate('About')}
+          />
+        </View>
       </ScrollBody>
     </Screen>
   );
