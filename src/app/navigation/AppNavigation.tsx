@@ -1,4 +1,3 @@
-import {PortalProvider} from '@gorhom/portal';
 import {
   DefaultTheme,
   type InitialState,
@@ -7,6 +6,7 @@ import {
 import {type ReactElement, useMemo} from 'react';
 import {useTheme} from '@/components/ui/theme/ThemeProvider';
 import {ConfirmationHost} from '@/shared/ui/ConfirmationHost';
+import {SheetHost} from '@/shared/ui/SheetHost';
 import {ToastHost} from '@/shared/ui/ToastHost';
 import {RootStack} from './RootStack';
 
@@ -29,10 +29,10 @@ export function AppNavigation({
       initialState={initialState}
       theme={theme}
       documentTitle={{enabled: false}}>
-      <PortalProvider>
+      <SheetHost>
         <RootStack />
         <ConfirmationHost />
-      </PortalProvider>
+      </SheetHost>
       <ToastHost />
     </NavigationContainer>
   );

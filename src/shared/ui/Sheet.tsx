@@ -12,6 +12,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from '@/components/ui/IconButton';
 import {Text} from '@/components/ui/Text';
 import {HEADER_HEIGHT} from './ScreenHeader';
+import {useSheetRegistration} from './SheetHost';
 
 const ANIMATION_CONFIG = {duration: 220};
 
@@ -27,6 +28,7 @@ export function Sheet({title, children, onClose}: SheetProps): ReactElement {
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
 
+  useSheetRegistration();
   useEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
