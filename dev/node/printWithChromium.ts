@@ -4,7 +4,7 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {promisify} from 'node:util';
-import {findChromiumPath} from './chromium.ts';
+import {findChromiumPath} from './chromium';
 
 /** Starts one Chromium process per call, so that callers have no browser to close. */
 export async function printWithChromium(html: string): Promise<Buffer> {
@@ -21,6 +21,7 @@ export async function printWithChromium(html: string): Promise<Buffer> {
       '--disable-background-networking',
       '--disable-component-update',
       '--disable-extensions',
+      '--disable-pdf-tagging',
       '--no-first-run',
       '--no-pdf-header-footer',
       `--user-data-dir=${path.join(directory, 'profile')}`,

@@ -1,7 +1,18 @@
 import {text as readText} from 'node:stream/consumers';
+import {require as requireTypeScript} from 'tsx/cjs/api';
 import type {Connect, Plugin} from 'vite';
-import {PRINT_ENDPOINT} from '../browser/services/browserPdfPrinter.ts';
-import {printWithChromium} from '../node/printWithChromium.ts';
+import type * as BrowserPrinter from '../browser/services/browserPdfPrinter';
+import type * as ChromiumPrinter from '../node/printWithChromium';
+
+// Tests load these modules as CommonJS, which a Vite config must not import.
+const {PRINT_ENDPOINT}: typeof BrowserPrinter = requireTypeScript(
+  '../browser/services/browserPdfPrinter',
+  import.meta.url,
+);
+const {printWithChromium}: typeof ChromiumPrinter = requireTypeScript(
+  '../node/printWithChromium',
+  import.meta.url,
+);
 
 function addPrintEndpoint({middlewares}: {middlewares: Connect.Server}): void {
   middlewares.use(PRINT_ENDPOINT, (request, response, next) => {

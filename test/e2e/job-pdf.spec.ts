@@ -80,6 +80,21 @@ test('an export shows its progress, and can be cancelled', async ({phone}) => {
   await expectAccessibleScreen(phone, 'pdf-button');
 });
 
+test('a tap outside the sheet does not cancel an export', async ({phone}) => {
+  await phone.launch();
+  await phone.createAndOpenJob();
+  await phone.page.route(PRINT_ENDPOINT, async route => {
+    // Hovering waits until the sheet has finished opening.
+    await phone.getButton('Cancel').hover();
+    await phone.page.mouse.click(200, 200);
+    await route.continue();
+  });
+
+  const pdf = await downloadPdf(phone);
+
+  expect(pdf.text).toContain('Job J1001');
+});
+
 test('an export that fails on a full disk can be retried', async ({phone}) => {
   await phone.launch();
   await phone.createAndOpenJob();

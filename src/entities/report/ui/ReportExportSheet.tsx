@@ -26,7 +26,7 @@ export function ReportExportSheet({
     return null;
   }
   return (
-    <Sheet title="Export PDF" onClose={close}>
+    <Sheet title="Export PDF" isPersistent onClose={close}>
       {state.status === 'printing' && (
         <PrintingStatus progress={state.progress} />
       )}

@@ -11,6 +11,8 @@ import {PHOTO_OPTIONS, type PhotoOptionName} from './photoOptions';
 const SAMPLE_COUNT = 4;
 /** Converting a sample writes a file. With less space, images are estimated at their stored size. */
 const MIN_SAMPLING_FREE_BYTE_COUNT = 5 * MEGABYTE;
+/** Allows for sampling error, because an underestimate fails only at the end of a long export. */
+const ESTIMATE_SAFETY_FACTOR = 1.1;
 const FONT_BYTE_COUNT = 20 * KILOBYTE;
 const TEXT_BYTE_COUNT_PER_JOB = 8 * KILOBYTE;
 /** A typical stored size. The database records the size of a photo, but not of a receipt. */
@@ -80,10 +82,11 @@ function getUnavailableReason(
   byteCount: number,
   freeByteCount: number,
 ): string | null {
-  if (byteCount > MAX_PDF_BYTE_COUNT) {
-    return `Over the ${formatByteCount(MAX_PDF_BYTE_COUNT)} limit. Choose a shorter date range.`;
+  const requiredByteCount = byteCount * ESTIMATE_SAFETY_FACTOR;
+  if (requiredByteCount > MAX_PDF_BYTE_COUNT) {
+    return `Too large for the ${formatByteCount(MAX_PDF_BYTE_COUNT)} limit. Choose a shorter date range.`;
   }
-  return byteCount > freeByteCount
+  return requiredByteCount > freeByteCount
     ? 'Not enough free space on this phone.'
     : null;
 }

@@ -18,7 +18,7 @@ interface PhotoOption {
 export const PHOTO_OPTIONS: Record<PhotoOptionName, PhotoOption> = {
   large: {
     label: 'Large photos',
-    description: `${COMPACT_IMAGE_SETTINGS.maxLongEdge} px, sharp enough to zoom in`,
+    description: `${COMPACT_IMAGE_SETTINGS.maxLongEdge} px, good for zooming in`,
     layout: 'largePhotos',
     imageSettings: COMPACT_IMAGE_SETTINGS,
   },

@@ -6,7 +6,7 @@ import {View} from 'react-native';
 import {Pressable} from '@/components/ui/Pressable';
 import {Text} from '@/components/ui/Text';
 import {formatByteCount} from '@/shared/lib/byteCount';
-import {formatCount} from '@/shared/lib/text';
+import {formatCount, joinNonEmpty} from '@/shared/lib/text';
 import {ListRow} from '@/shared/ui/ListRow';
 import {Section} from '@/shared/ui/Section';
 import type {LogEstimate, OptionEstimate} from '../model/logEstimate';
@@ -28,11 +28,11 @@ export function PhotoOptionsSection({
   const counts = [
     formatCount(estimate.jobCount, 'job'),
     formatCount(estimate.photoCount, 'photo'),
-    formatCount(estimate.receiptCount, 'receipt'),
+    estimate.receiptCount > 0 && formatCount(estimate.receiptCount, 'receipt'),
   ];
   return (
     <Section title="Estimated size">
-      <Text color="muted">{counts.join(' · ')}</Text>
+      <Text color="muted">{joinNonEmpty(counts, ' · ')}</Text>
       <View role="radiogroup" aria-label="Photos" className="gap-2">
         {estimate.options.map(option => (
           <PhotoOptionRow
@@ -59,7 +59,10 @@ function PhotoOptionRow({
   onPress,
 }: PhotoOptionRowProps): ReactElement {
   const {label, description} = PHOTO_OPTIONS[name];
-  const title = `${label} · ${formatByteCount(byteCount)}`;
+  const rowProps = {
+    title: label,
+    trailing: <Text variant="label">{formatByteCount(byteCount)}</Text>,
+  };
 
   // Not a disabled Pressable, whose reduced opacity would make the reason hard to read.
   if (unavailableReason) {
@@ -67,7 +70,7 @@ function PhotoOptionRow({
       <View accessible className={`${OPTION_CLASS_NAME} border-page bg-page`}>
         <ListRow
           icon={CircleSlash}
-          title={title}
+          {...rowProps}
           subtitle={unavailableReason}
         />
       </View>
@@ -81,7 +84,7 @@ function PhotoOptionRow({
       onPress={onPress}>
       <ListRow
         icon={isSelected ? CircleCheck : Circle}
-        title={title}
+        {...rowProps}
         subtitle={description}
       />
     </Pressable>

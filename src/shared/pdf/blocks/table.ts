@@ -14,8 +14,7 @@ interface TableColumn {
 }
 
 /** Text, text above a smaller detail, or the page number of a bookmark. */
-export type Cell =
-  string | {text: string; detail: string} | {bookmarkId: string};
+type Cell = string | {text: string; detail: string} | {bookmarkId: string};
 
 interface Table {
   columns: readonly TableColumn[];
@@ -51,14 +50,18 @@ export function buildTable({columns, rows, totalRow = []}: Table): Block[] {
     buildTableRow(cells, 'body', 'light'),
   );
   const totalBlocks = buildTableRow(totalRow, 'strong');
+  const lastIndex = bodyBlocks.length - 1;
 
   return [
     ...headerBlocks.map(block => ({...block, keepWithNext: true})),
-    ...bodyBlocks.map(block => ({
+    ...bodyBlocks.map((block, index) => ({
       ...block,
       continuationBlocks: headerBlocks,
-      // The total never begins a page.
-      keepWithNext: block === bodyBlocks.at(-1) && totalBlocks.length > 0,
+      // A page break never isolates the first row, the last row or the total.
+      keepWithNext:
+        index === lastIndex
+          ? totalBlocks.length > 0
+          : index === 0 || index === lastIndex - 1,
     })),
     ...totalBlocks,
   ];

@@ -6,9 +6,10 @@ import {
 } from 'pdf-lib';
 import {sumBy} from '@/shared/lib/array';
 import type {FileSystem} from '@/shared/services/fileSystem';
+import type {PdfDocument} from '../document';
 import {copyPages, formatReference, type PdfObject} from './copyPages';
 import {buildOutlineObjects} from './outline';
-import type {DocumentPlan} from './planDocument';
+import type {ResolvedBookmark} from './planDocument';
 
 /** The second line marks the file as binary. */
 const FILE_HEADER = '%PDF-1.7\n%\xE2\xE3\xCF\xD3\n';
@@ -18,12 +19,16 @@ const OUTLINE_NUMBER = 3;
 const INFO_NUMBER = 4;
 
 type Chunk = string | Uint8Array;
+type Metadata = Pick<PdfDocument, 'title' | 'author' | 'createdAt'>;
 
 /** Concatenates PDFs on disk. Between batches it retains only numbers. */
 export interface PdfWriter {
   appendPages(batch: PDFDocument): Promise<void>;
   /** Writes the page tree, the outline, the metadata and the cross-reference table. */
-  finishFile(plan: DocumentPlan): Promise<void>;
+  finishFile(
+    metadata: Metadata,
+    bookmarks: readonly ResolvedBookmark[],
+  ): Promise<void>;
   getByteCount(): number;
 }
 
@@ -68,11 +73,11 @@ export async function openPdfWriter(
       pageObjectNumbers.push(...copied.pageObjectNumbers);
       return appendObjects(copied.objects);
     },
-    async finishFile(plan) {
+    async finishFile(metadata, bookmarks) {
       await appendObjects([
-        ...buildRootObjects(plan, pageObjectNumbers),
+        ...buildRootObjects(metadata, pageObjectNumbers),
         ...buildOutlineObjects(
-          [...plan.bookmarksById.values()],
+          bookmarks,
           pageObjectNumbers,
           OUTLINE_NUMBER,
           allocateObjectNumber,
@@ -84,7 +89,7 @@ export async function openPdfWriter(
 }
 
 function buildRootObjects(
-  {document: {title, author, createdAt}}: DocumentPlan,
+  {title, author, createdAt}: Metadata,
   pageObjectNumbers: readonly number[],
 ): PdfObject[] {
   const infoEntries = [

@@ -1,19 +1,23 @@
 import {ParseSpeeds, PDFDocument} from 'pdf-lib';
 import {SECOND_MS} from '@/shared/lib/duration';
 import {UserFacingError} from '@/shared/lib/errors';
+import type {Services} from '@/shared/services/services';
 import type {Markup} from '../markup';
-import type {PrintTask} from './printTask';
 import {renderHtml} from './renderHtml';
 
 /** Longer than Android's own 30 seconds. iOS has no timeout. */
 export const PRINT_TIMEOUT_MS = 60 * SECOND_MS;
 
+type PrintServices = Pick<Services, 'fileSystem' | 'pdfPrinter'>;
+
 /** Rejects unless the printer produces exactly one sheet for each of `pages`. */
 export async function printBatch(
   pages: readonly Markup[],
-  task: PrintTask,
+  services: PrintServices,
 ): Promise<PDFDocument> {
-  const bytes = await rejectOnTimeout(printToBytes(renderHtml(pages), task));
+  const bytes = await rejectOnTimeout(
+    printToBytes(renderHtml(pages), services),
+  );
   const batch = await PDFDocument.load(bytes, {
     parseSpeed: ParseSpeeds.Fastest,
     updateMetadata: false,
@@ -28,7 +32,7 @@ export async function printBatch(
 
 async function printToBytes(
   html: string,
-  {pdfPrinter, fileSystem}: PrintTask,
+  {pdfPrinter, fileSystem}: PrintServices,
 ): Promise<Uint8Array> {
   const path = await pdfPrinter.printHtml(html);
   try {

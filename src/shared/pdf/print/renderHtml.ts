@@ -26,8 +26,8 @@ const PAGE_SCRIPT = markup`
     }
   });`;
 
-export interface PageFrame {
-  document: PdfDocument;
+interface PageFrame {
+  document: Pick<PdfDocument, 'author' | 'createdAt' | 'watermark'>;
   chapterTitle: string;
   pageNumber: number;
   pageCount: number;

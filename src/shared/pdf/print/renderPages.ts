@@ -7,7 +7,7 @@ import {type DocumentPlan, getBookmarkPageNumber} from './planDocument';
 import {type PrintTask, throwIfAborted} from './printTask';
 import {renderPage} from './renderHtml';
 
-export interface RenderedPage {
+interface RenderedPage {
   content: Markup;
   missingImages: DocumentImage[];
 }

@@ -53,6 +53,7 @@ export const STYLESHEET = markup`
   .block { position: absolute; left: ${SIDE_MARGIN}px; width: ${CONTENT_WIDTH}px; }
   .header, .footer { display: flex; justify-content: space-between; }
   .header { top: 40px; }
+  .header > * { max-width: 50%; }
   .footer { bottom: 2px; padding-top: 6px; border-top: 1px solid ${COLORS.divider}; }
   .watermark {
     position: absolute; top: 45%; width: 100%; transform: rotate(-35deg); text-align: center;

@@ -73,7 +73,7 @@ async function writeBatches(
   if (batchPages.length > 0) {
     await flushBatch();
   }
-  await writer.finishFile(plan);
+  await writer.finishFile(plan.document, [...plan.bookmarksById.values()]);
 
   return {
     path,
