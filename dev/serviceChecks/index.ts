@@ -4,6 +4,7 @@ import {cryptographyChecks} from './cryptographyChecks';
 import {fileSystemChecks} from './fileSystemChecks';
 import {imageProcessorChecks, textRecognizerChecks} from './imageChecks';
 import {createKeyValueStoreChecks} from './keyValueStoreChecks';
+import {pdfEngineChecks} from './pdfEngineChecks';
 import {pdfPrinterChecks} from './pdfPrinterChecks';
 import {runtimeChecks} from './runtimeChecks';
 import type {ServiceChecks, TitledServiceCheck} from './serviceCheck';
@@ -18,7 +19,7 @@ const CHECKS_BY_SERVICE: Record<string, ServiceChecks> = {
   fileSystem: fileSystemChecks,
   imageProcessor: imageProcessorChecks,
   keyValueStore: createKeyValueStoreChecks('keyValueStore'),
-  pdfPrinter: pdfPrinterChecks,
+  pdfPrinter: {...pdfPrinterChecks, ...pdfEngineChecks},
   runtime: runtimeChecks,
   secretStore: createKeyValueStoreChecks('secretStore'),
   speechRecognizer: speechRecognizerChecks,

@@ -6,7 +6,13 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import {Portal} from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
-import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
+import {
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+} from 'react';
 import {BackHandler, Keyboard, Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from '@/components/ui/IconButton';
@@ -19,12 +25,19 @@ const ANIMATION_CONFIG = {duration: 220};
 interface SheetProps {
   title: string;
   children: ReactNode;
+  /** Ignores a swipe and a tap outside, so that a stray touch cannot discard long work. */
+  isPersistent?: boolean;
   /** Called when the user dismisses the sheet. The parent must then unmount it. */
   onClose(): void;
 }
 
 /** A modal bottom sheet that is open while it is mounted. Its children render outside the screen's route. */
-export function Sheet({title, children, onClose}: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  children,
+  isPersistent = false,
+  onClose,
+}: SheetProps): ReactElement {
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
 
@@ -58,10 +71,10 @@ export function Sheet({title, children, onClose}: SheetProps): ReactElement {
           accessible={false}
           accessibilityRole="none"
           accessibilityLabel={null}
-          enablePanDownToClose
+          enablePanDownToClose={!isPersistent}
           animationConfigs={ANIMATION_CONFIG}
           topInset={insets.top + HEADER_HEIGHT}
-          backdropComponent={SheetBackdrop}
+          backdropComponent={isPersistent ? InertBackdrop : SheetBackdrop}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
           onClose={onClose}>
@@ -89,10 +102,16 @@ export function Sheet({title, children, onClose}: SheetProps): ReactElement {
   );
 }
 
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+function SheetBackdrop(
+  props: ComponentProps<typeof BottomSheetBackdrop>,
+): ReactElement {
   return (
     <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
   );
+}
+
+function InertBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <SheetBackdrop {...props} pressBehavior="none" />;
 }
 
 function SheetBackground({style}: BottomSheetBackgroundProps): ReactElement {
