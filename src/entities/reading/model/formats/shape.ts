@@ -53,7 +53,7 @@ export interface FormatMatch extends Repair {
 }
 
 /** A fixed-length format. */
-export interface Shape {
+interface Shape {
   /** The characters allowed at each position. */
   alphabets: readonly string[];
   /** Matches each text that can be repaired to this shape. */

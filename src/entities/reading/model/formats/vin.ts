@@ -1,4 +1,3 @@
-import {parseVin} from '@contract/vin';
 import {
   compactRecognizedText,
   createShape,
@@ -59,11 +58,8 @@ export function matchVin(text: string): FormatMatch[] {
   );
 }
 
-/** Returns the plausibility of a stored VIN: 0 if it is invalid, 1 for a known maker with a matching check digit. */
-export function scoreVin(vin: string): number {
-  if (parseVin(vin) !== vin) {
-    return 0;
-  }
+/** Returns the plausibility of a valid VIN, which is 1 for a known maker with a matching check digit. */
+function scoreVin(vin: string): number {
   const isKnownManufacturer = MANUFACTURER_IDENTIFIERS.has(
     vin.slice(0, MANUFACTURER_LENGTH),
   );

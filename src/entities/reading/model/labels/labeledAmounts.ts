@@ -25,7 +25,7 @@ export interface AmountPage<Kind extends string> extends LabeledPage<Kind> {
   getAmounts(cell: Cell): AmountSpan[];
 }
 
-export interface LabeledAmounts<Kind extends string> {
+interface LabeledAmounts<Kind extends string> {
   /** Left to right. */
   amounts: AmountSpan[];
   /** The kinds of all labels in the caption: TOTAL and SAVINGS in "TOTAL SAVINGS 1.80". */

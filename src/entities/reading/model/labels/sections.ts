@@ -13,7 +13,7 @@ interface SectionValue extends Span {
   validity: number;
 }
 
-export interface SectionMatch<Kind extends string, Value> {
+interface SectionMatch<Kind extends string, Value> {
   heading: Label<Kind>;
   value: Value;
   odds: number;
