@@ -35,7 +35,7 @@ export function parseHeaderRow(
   if (row.some(cell => /\d{3}|\d[./]\d/.test(cell.text))) {
     return undefined;
   }
-  const headers = row.flatMap(cell => {
+  const headers = row.flatMap<Column & {weight: number}>(cell => {
     const labels = page.getLabels(cell);
     const captions = labels.filter(label => label.isCaption);
     const unknownKind: StatementLabelKind = cell.text.includes('£')
