@@ -27,6 +27,13 @@ export const LOG_TABLES: readonly LogTable[] = [
   defineJobTable('legs', ['receiptPath']),
   defineJobTable('photos', ['filePath']),
   defineJobTable('handovers'),
+  defineRootTable('payslips', ['filePath']),
+  {
+    name: 'payslipLines',
+    rootTable: 'payslips',
+    rootIdColumn: 'payslipId',
+    fileColumns: [],
+  },
 ];
 
 /** A query for the `path` of every file that the log references. */
