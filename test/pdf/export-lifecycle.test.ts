@@ -1,4 +1,5 @@
 import {PDFDocument} from 'pdf-lib';
+import {AbortError} from '@/shared/lib/abort';
 import {buildParagraph} from '@/shared/pdf/blocks/text';
 import {PRINT_TIMEOUT_MS} from '@/shared/pdf/print/printBatch';
 import type {PrintTask} from '@/shared/pdf/print/printTask';
@@ -51,7 +52,7 @@ test('an abort stops the printing and leaves no file', async () => {
     onProgress: ({pageNumber}) => pageNumber === 50 && controller.abort(),
   });
 
-  await expect(result).rejects.toThrow(/abort/i);
+  await expect(result).rejects.toThrow(AbortError);
   expect(pdfPrinter.printHtml).toHaveBeenCalledTimes(1);
   expect(listCachedFiles(logbook)).toEqual([]);
 });

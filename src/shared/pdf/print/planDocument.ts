@@ -1,6 +1,6 @@
+import {throwIfAborted} from '@/shared/lib/abort';
 import type {Bookmark, PdfDocument} from '../document';
 import {paginateBlocks} from '../paginate';
-import {throwIfAborted} from './printTask';
 
 export interface ResolvedBookmark extends Bookmark {
   pageNumber: number;

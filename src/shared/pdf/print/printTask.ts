@@ -11,10 +11,3 @@ export interface PrintTask extends ImageStorage, Pick<Services, 'pdfPrinter'> {
   signal: AbortSignal;
   onProgress(progress: PrintProgress): void;
 }
-
-/** React Native's AbortSignal has no `throwIfAborted` method. */
-export function throwIfAborted(signal: AbortSignal): void {
-  if (signal.aborted) {
-    throw new Error('The export was aborted');
-  }
-}

@@ -1,10 +1,11 @@
+import {throwIfAborted} from '@/shared/lib/abort';
 import {UserFacingError} from '@/shared/lib/errors';
 import type {DocumentImage, ImageSettings} from '../document';
 import type {Markup} from '../markup';
 import {type Page, paginateBlocks} from '../paginate';
 import {loadImageUri} from './images';
 import {type DocumentPlan, getBookmarkPageNumber} from './planDocument';
-import {type PrintTask, throwIfAborted} from './printTask';
+import type {PrintTask} from './printTask';
 import {renderPage} from './renderHtml';
 
 interface RenderedPage {

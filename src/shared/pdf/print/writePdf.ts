@@ -1,3 +1,4 @@
+import {throwIfAborted} from '@/shared/lib/abort';
 import {formatByteCount} from '@/shared/lib/byteCount';
 import {UserFacingError} from '@/shared/lib/errors';
 import type {ImageSettings} from '../document';
@@ -6,7 +7,7 @@ import type {Markup} from '../markup';
 import {openPdfWriter} from './pdfWriter';
 import type {DocumentPlan} from './planDocument';
 import {printBatch} from './printBatch';
-import {type PrintTask, throwIfAborted} from './printTask';
+import type {PrintTask} from './printTask';
 import {renderPages} from './renderPages';
 
 /** A batch is printed on reaching either limit, which bounds its memory and its printing time. */

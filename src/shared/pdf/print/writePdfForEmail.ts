@@ -1,9 +1,10 @@
+import {throwIfAborted} from '@/shared/lib/abort';
 import {sumBy} from '@/shared/lib/array';
 import type {ImageSettings} from '../document';
 import {COMPACT_IMAGE_SETTINGS, MAX_EMAIL_BYTE_COUNT} from '../limits';
 import {measureSizeRatio} from './images';
 import type {DocumentPlan} from './planDocument';
-import {type PrintTask, throwIfAborted} from './printTask';
+import type {PrintTask} from './printTask';
 import {type PdfFile, writePdf} from './writePdf';
 
 /** A document with more images always uses COMPACT_IMAGE_SETTINGS. */
