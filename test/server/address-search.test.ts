@@ -110,6 +110,7 @@ test('ranks a street above longer names, its postcodes and its businesses', asyn
 
 test.each([
   ['bca black', AUCTION],
+  ['bca blackmoore', AUCTION],
   ['nvh', 'Northern Vehicle Hub, Dock Way, Goole, DN14 5ZZ'],
 ])('knows the short name in "%s"', async (query, expected) => {
   expect(await getBestSuggestion(query)).toBe(expected);

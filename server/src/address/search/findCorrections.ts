@@ -2,7 +2,8 @@ import type {Pool} from 'pg';
 import {getSpellingKeys, isOneEditApart} from '../spelling';
 import {STOP_WORDS} from '../words';
 
-const MAX_CORRECTION_COUNT = 24;
+const LIKELY_EDITS_PER_WORD = 3;
+const MAX_CORRECTION_COUNT = 20;
 
 /** Replaces `removedWords`, which start at `index`, with `insertedWords`. */
 interface Edit {
@@ -11,33 +12,54 @@ interface Edit {
   insertedWords: string[];
 }
 
-/** Returns the likeliest lists of known terms that differ from `words` by one typo. */
+/** Each correction is a list of known terms. The likely ones usually match, so they run first. */
+interface Corrections {
+  likely: string[][];
+  unlikely: string[][];
+}
+
+/** Returns the queries that differ from `words` by one typo. */
 export async function findCorrections(
   pool: Pool,
   words: string[],
-): Promise<string[][]> {
+): Promise<Corrections> {
   const spaceEdits = [...listJoinEdits(words), ...listSplitEdits(words)];
   const placeCountByTerm = await findTerms(
     pool,
     words,
     spaceEdits.flatMap(edit => edit.insertedWords),
   );
-  const letterEdits = listLetterEdits(words, [...placeCountByTerm.keys()]);
 
+  const applyEdit = ({index, removedWords, insertedWords}: Edit): string[] =>
+    words.toSpliced(index, removedWords.length, ...insertedWords);
   const getLowestCount = (terms: string[]): number =>
     Math.min(...terms.map(term => placeCountByTerm.get(term) ?? 0));
+  // A typo usually turns a common term into a rare or unknown one.
+  const getLikelihood = ({removedWords, insertedWords}: Edit): number =>
+    getLowestCount(insertedWords) / (getLowestCount(removedWords) + 1);
+  const compareEdits = (first: Edit, second: Edit): number =>
+    getLikelihood(second) - getLikelihood(first);
+  const listCorrections = (edits: Edit[]): string[][] =>
+    edits
+      .map(applyEdit)
+      .filter(terms => terms.length > 0 && getLowestCount(terms) > 0)
+      .slice(0, MAX_CORRECTION_COUNT);
 
-  return [...listStopWordEdits(words), ...letterEdits, ...spaceEdits]
-    .map(({index, removedWords, insertedWords}) => ({
-      terms: words.toSpliced(index, removedWords.length, ...insertedWords),
-      // A typo usually turns a common term into a rare or unknown one.
-      likelihood:
-        getLowestCount(insertedWords) / (getLowestCount(removedWords) + 1),
-    }))
-    .filter(({terms}) => terms.length > 0 && getLowestCount(terms) > 0)
-    .sort((first, second) => second.likelihood - first.likelihood)
-    .slice(0, MAX_CORRECTION_COUNT)
-    .map(({terms}) => terms);
+  const letterEdits = listLetterEdits(words, [...placeCountByTerm.keys()]).sort(
+    compareEdits,
+  );
+  const likelyEdits = words.flatMap((_word, index) =>
+    letterEdits
+      .filter(edit => edit.index === index)
+      .slice(0, LIKELY_EDITS_PER_WORD),
+  );
+  const otherEdits = [...letterEdits, ...spaceEdits].filter(
+    edit => !likelyEdits.includes(edit),
+  );
+  return {
+    likely: listCorrections([...listStopWordEdits(words), ...likelyEdits]),
+    unlikely: listCorrections(otherEdits.sort(compareEdits)),
+  };
 }
 
 /** Returns the place count of each term that resembles one of `words` or is one of `exactTerms`. */

@@ -2,7 +2,7 @@ import type {Pool} from 'pg';
 import type {AddressSuggestion} from '../../../../contract/address';
 import {splitWords} from '../words';
 import {findCorrections} from './findCorrections';
-import {findPlaces} from './findPlaces';
+import {findPlaces, type PlaceMatch} from './findPlaces';
 import type {AddressQuery} from './parseQuery';
 import {rankPlaces} from './rankPlaces';
 
@@ -22,9 +22,18 @@ export async function searchWords(
   const wordLists = houseNumber
     ? [[...splitWords(houseNumber), ...words], words]
     : [words];
-  let matches = await findPlaces(pool, wordLists);
-  if (matches.length === 0) {
-    matches = await findPlaces(pool, await findCorrections(pool, words));
-  }
-  return rankPlaces(matches, houseNumber);
+  const matches = await findPlaces(pool, wordLists);
+  return rankPlaces(
+    matches.length > 0 ? matches : await findCorrectedPlaces(pool, words),
+    houseNumber,
+  );
+}
+
+async function findCorrectedPlaces(
+  pool: Pool,
+  words: string[],
+): Promise<PlaceMatch[]> {
+  const {likely, unlikely} = await findCorrections(pool, words);
+  const matches = await findPlaces(pool, likely);
+  return matches.length > 0 ? matches : findPlaces(pool, unlikely);
 }
