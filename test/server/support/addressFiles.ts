@@ -66,7 +66,7 @@ interface OpenName {
   place?: string;
 }
 
-export function formatOpenNames(rows: OpenName[]): string {
+function formatOpenNames(rows: OpenName[]): string {
   const lines = rows.map(
     ({type, name, name2 = '', district = '', place = ''}) =>
       `id,http://example.test/id,${name},,${name2},,${type},1,1,1,1,,,,,${district},,${place}${','.repeat(15)}`,
