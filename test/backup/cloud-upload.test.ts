@@ -10,11 +10,10 @@ import {
 import {backUpToCloud, restoreFromCloud} from '../../dev/node/backupDriver';
 import {insertSampleLog} from '../../dev/sampleData/sampleLog';
 import {insertJob, NOW} from '../support/builders';
-import {dumpLogRows} from '../support/dumpLog';
+import {dumpLog, dumpLogRows} from '../support/dumpLog';
 import {
   type BackupPhone,
   dumpCloudBackup,
-  dumpLog,
   insertJobWithPhoto,
   openPhone,
   openPhoneWithJob,

@@ -11,11 +11,11 @@ import {
 import {createNodeSqlDriver} from '../../dev/node/nodeSqlDriver';
 import {createRandom} from '../../dev/sampleData/random';
 import {insertJob, NOW} from '../support/builders';
+import {dumpLog} from '../support/dumpLog';
 import {createTestDevice} from '../support/testDevice';
 import {
   type BackupPhone,
   dumpCloudBackup,
-  dumpLog,
   insertJobWithPhoto,
   listStoredFiles,
   openPhone,

@@ -11,8 +11,8 @@ import {
   getRestoreCode,
   restoreFromFiles,
 } from '../../dev/node/backupDriver';
+import {dumpLog} from '../support/dumpLog';
 import {
-  dumpLog,
   insertJobWithPhoto,
   openPhone,
   openPhoneWithJob,

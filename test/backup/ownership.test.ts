@@ -1,8 +1,10 @@
 import {switchToNewDatabase} from '@/app/startup/databaseName';
 import {
   deleteCloudBackup,
+  markCodeSaved,
   switchToNewCode,
 } from '@/features/backup/model/backupCommands';
+import {isCodeUnsaved} from '@/features/backup/model/backupStatus';
 import {ApiError} from '@/shared/api/apiError';
 import {
   backUpToCloud,
@@ -11,10 +13,10 @@ import {
   restoreFromFiles,
 } from '../../dev/node/backupDriver';
 import {insertJob} from '../support/builders';
+import {dumpLog} from '../support/dumpLog';
 import {
   type BackupPhone,
   dumpCloudBackup,
-  dumpLog,
   openPhone,
   openPhoneWithJob,
   restartPhone,
@@ -82,6 +84,21 @@ test('a reinstalled app whose code survived cannot overwrite the backup', async 
   reinstalled.services.secretStore = phone.services.secretStore;
 
   await expectConflict(reinstalled);
+});
+
+test('a log transferred without its code gets a new one, which the driver is asked to keep', async () => {
+  const phone = await openPhoneWithJob();
+  const oldCode = await backUpToCloud(phone);
+  await markCodeSaved(phone.backupManager);
+  await phone.services.secretStore.removeItem('restoreCode');
+
+  const newCode = await backUpToCloud(phone);
+
+  expect(newCode).not.toBe(oldCode);
+  expect(isCodeUnsaved(phone.backupManager.statusStore.getState())).toBe(true);
+  expect(await dumpCloudBackup(phone.uploads, newCode)).toEqual(
+    await dumpLog(phone),
+  );
 });
 
 test('the log that replaces a corrupt database cannot overwrite the backup', async () => {

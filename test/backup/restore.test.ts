@@ -15,8 +15,8 @@ import {
   restoreFromCloud,
 } from '../../dev/node/backupDriver';
 import {insertJob} from '../support/builders';
+import {dumpLog} from '../support/dumpLog';
 import {
-  dumpLog,
   insertJobWithPhoto,
   listStoredFiles,
   openPhone,

@@ -11,8 +11,9 @@ import {
   listFixtureVersions,
 } from '../../dev/fixtures/fixturePaths';
 import {createTask, restoreFromFiles} from '../../dev/node/backupDriver';
+import {dumpLog} from '../support/dumpLog';
 import {createTestDevice} from '../support/testDevice';
-import {dumpLog, openPhone} from './support/backupPhone';
+import {openPhone} from './support/backupPhone';
 
 async function openSavedDatabase(databasePath: string) {
   const device = createTestDevice();

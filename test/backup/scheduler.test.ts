@@ -10,11 +10,8 @@ import {
   getRestoreCode,
 } from '../../dev/node/backupDriver';
 import {insertJob} from '../support/builders';
-import {
-  dumpCloudBackup,
-  dumpLog,
-  openPhoneWithJob,
-} from './support/backupPhone';
+import {dumpLog} from '../support/dumpLog';
+import {dumpCloudBackup, openPhoneWithJob} from './support/backupPhone';
 
 beforeEach(() => jest.useFakeTimers({doNotFake: ['nextTick', 'setImmediate']}));
 afterEach(() => jest.clearAllTimers());

@@ -13,8 +13,9 @@ import {
   createTask,
   restoreFromCloud,
 } from '../../dev/node/backupDriver';
+import {dumpLog} from '../support/dumpLog';
 import {startTestServer, type TestServer} from '../support/testServer';
-import {dumpLog, openPhone, openPhoneWithJob} from './support/backupPhone';
+import {openPhone, openPhoneWithJob} from './support/backupPhone';
 import {
   connectBackupApi,
   createName,

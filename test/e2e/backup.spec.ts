@@ -257,3 +257,26 @@ test('after a week without a backup, Jobs offers the kind that the driver prefer
   await phone.tapButton('Remind me next week');
   await expect(phone.getText('No backup for over a week')).toBeHidden();
 });
+
+test('a shared backup counts once confirmed, and Jobs then asks the driver to keep the code', async ({
+  phone,
+}) => {
+  await phone.page
+    .context()
+    .grantPermissions(['clipboard-read', 'clipboard-write']);
+  await phone.launchWithSampleLog({jobCount: 1});
+  await phone.openTab('Settings');
+  await phone.tapButton(/^Cloud-drive folder/);
+  await phone.tapButton('Share');
+  await phone.tapButton('Yes, it is saved');
+  await phone.tapButton('Backup saved');
+  await phone.tapButton('Back');
+  await phone.openTab('Jobs');
+
+  await phone.tapButton(/^Keep your new Restore Code safe/);
+  await phone.tapButton('Copy');
+
+  await expect
+    .poll(() => phone.page.evaluate(() => navigator.clipboard.readText()))
+    .toMatch(/^\w{5}(-\w{5}){4}$/);
+});

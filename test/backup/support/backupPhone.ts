@@ -1,14 +1,12 @@
-import {createHash} from 'node:crypto';
-import {readdirSync, readFileSync} from 'node:fs';
+import {readdirSync} from 'node:fs';
 import {type Logbook, openLogbook} from '@/app/startup/openLogbook';
 import {refreshEntitlement} from '@/entities/subscription/model/entitlement';
-import {REFERENCED_PATHS_SQL} from '@/shared/db/logTables';
 import {MAX_PART_BYTE_COUNT, type Upload} from '@contract/backup';
 import {insertGeneratedPhoto} from '../../../dev/fixtures/completeLog';
 import {restoreFromCloud} from '../../../dev/node/backupDriver';
 import {createMemoryBackupApi} from '../../fakes/memoryBackupApi';
 import {insertJob} from '../../support/builders';
-import {dumpLogRows} from '../../support/dumpLog';
+import {dumpLog} from '../../support/dumpLog';
 import {createTestDevice} from '../../support/testDevice';
 
 export type BackupPhone = Awaited<ReturnType<typeof openPhone>>;
@@ -44,22 +42,6 @@ export async function insertJobWithPhoto(
 export async function openPhoneWithJob() {
   const phone = await openPhone();
   return {...phone, ...(await insertJobWithPhoto(phone))};
-}
-
-/** Every row, the hash of every referenced file, and the settings. */
-export async function dumpLog({database, fileStore, settingsStore}: Logbook) {
-  const files = await database.query<{path: string}>(
-    `${REFERENCED_PATHS_SQL} ORDER BY 1`,
-  );
-  return {
-    rows: await dumpLogRows(database),
-    fileHashes: files.map(({path}) =>
-      createHash('sha256')
-        .update(readFileSync(fileStore.getAbsolutePath(path)))
-        .digest('hex'),
-    ),
-    settings: settingsStore.getState(),
-  };
 }
 
 /** What a new phone would restore. It works on a copy, so the backup keeps its owner. */

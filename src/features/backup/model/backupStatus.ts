@@ -45,6 +45,14 @@ export function hasCloudChanges(
   );
 }
 
+/** True from the first backup under a code until the driver confirms having a copy of that code. */
+export function isCodeUnsaved(status: BackupStatus): boolean {
+  return (
+    status.codeSavedAt === null &&
+    (status.cloudBackupAt !== null || status.fileBackupAt !== null)
+  );
+}
+
 export type CloudState =
   | 'off'
   | 'paused'

@@ -1,16 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Notice} from '@/shared/ui/Notice';
+import {isCodeUnsaved} from '../model/backupStatus';
 import {useBackupStatus} from '../model/useBackupManager';
 
-/** Shown from the first backup until the driver confirms having a copy of the code. */
 export function SaveCodeNotice(): ReactElement | null {
   const navigation = useNavigation();
-  const isNeeded = useBackupStatus(
-    status =>
-      status.codeSavedAt === null &&
-      (status.cloudBackupAt !== null || status.fileBackupAt !== null),
-  );
+  const isNeeded = useBackupStatus(isCodeUnsaved);
   if (!isNeeded) {
     return null;
   }
