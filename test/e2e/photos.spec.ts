@@ -171,6 +171,19 @@ test('a dictated caption and a new category are saved', async ({phone}) => {
   await expect(phone.getButton(/^Damage photo, Kerbed alloy/)).toBeVisible();
 });
 
+test('the camera resumes after the latest photo is captioned', async ({
+  phone,
+}) => {
+  await openCamera(phone);
+  await takePhotos(phone, 1);
+
+  await phone.tapButton('Caption the latest photo');
+  await phone.submitForm({Caption: 'Roof'});
+  await takePhotos(phone, 1);
+
+  await phone.expectScreen('2 Photos');
+});
+
 test('a caption over the limit is rejected', async ({phone}) => {
   await openPhotoEditor(phone);
 

@@ -47,7 +47,7 @@ const PART_LABELS = {
   rearQuarter: 'Rear quarter',
 };
 
-export type DamageKind = keyof typeof DAMAGE_KIND_LABELS;
+type DamageKind = keyof typeof DAMAGE_KIND_LABELS;
 export type VehicleSide = keyof typeof SIDE_LABELS;
 export type VehiclePart = keyof typeof PART_LABELS;
 

@@ -39,6 +39,11 @@ export function PhotoCameraScreen({
 
   useEffect(() => Keyboard.dismiss(), []);
 
+  // The camera stops while the screen is covered, and reports when it is ready again.
+  if (status === 'ready' && !isActive) {
+    setStatus('starting');
+  }
+
   if (permission.status === 'denied') {
     return (
       <Screen title={title} dismissButton="close" isOverlay>

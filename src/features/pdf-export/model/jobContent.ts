@@ -50,13 +50,28 @@ export function buildJobSections(
   context: ReportContext,
   photoLayout: GridLayoutName | null,
 ): Section[] {
+  const conditionSections = buildConditionSections(
+    record,
+    context.settings.distanceUnit,
+  );
+  // Images that nobody signed for must not share a page with a signature.
+  const imageSections = buildImageSections(
+    record,
+    context.fileStore,
+    photoLayout,
+  )
+    .filter(section => section.blocks.length > 0)
+    .map((section, index) => ({
+      ...section,
+      startsPage: index === 0 && conditionSections.length > 0,
+    }));
   return [
     ...buildDetailSections(record, context),
     {
       title: 'Travel legs',
       blocks: buildLegTable(record.legs, context.settings.distanceUnit),
     },
-    ...buildConditionSections(record, context.settings.distanceUnit),
-    ...buildImageSections(record, context.fileStore, photoLayout),
+    ...conditionSections,
+    ...imageSections,
   ];
 }

@@ -2,7 +2,7 @@ import type {VehiclePart} from '../damage';
 import {type Bounds, buildCirclePath, type Point} from '../geometry';
 
 /** One view of a vehicle: SVG path data for each layer, in the view's own coordinates. */
-export interface Drawing {
+interface Drawing {
   tyres: string;
   body: string;
   glass: string;
