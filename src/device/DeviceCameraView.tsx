@@ -6,15 +6,12 @@ import {
   useCameraDevice,
   usePhotoOutput,
 } from 'react-native-vision-camera';
-import type {CameraPurpose, CameraViewProps} from '@/shared/services/camera';
+import type {CameraViewProps} from '@/shared/services/camera';
 
-const RESOLUTION_NAMES: Record<CameraPurpose, keyof typeof CommonResolutions> =
-  {
-    photo: 'UHD_4_3',
-    document: 'QHD_4_3',
-    receipt: 'QHD_4_3',
-    windscreen: 'FHD_4_3',
-  };
+/** CameraX cancels a zoom or torch change that is superseded or interrupted. The camera still works. */
+function isCancellation(error: Error): boolean {
+  return error.message.includes('OperationCanceledException');
+}
 
 export function DeviceCameraView({
   ref,
@@ -25,14 +22,17 @@ export function DeviceCameraView({
   onReady,
   onError,
 }: CameraViewProps): ReactElement {
+  const isPhoto = purpose === 'photo';
   const device = useCameraDevice('back');
   const photoOutput = usePhotoOutput({
     // The default on iOS is HEIC.
     containerFormat: 'jpeg',
-    targetResolution: CommonResolutions[RESOLUTION_NAMES[purpose]],
+    // All scan modes share one resolution, because a change reconfigures the session under the scan.
+    targetResolution: isPhoto
+      ? CommonResolutions.UHD_4_3
+      : CommonResolutions.QHD_4_3,
   });
   const [isRunning, setIsRunning] = useState(false);
-  const isPhoto = purpose === 'photo';
   // CameraX rejects zoom and torch changes while the session is stopped.
   const runningDevice = isActive && isRunning ? device : undefined;
   const torchMode = isTorchOn ? 'on' : 'off';
@@ -69,7 +69,11 @@ export function DeviceCameraView({
         onReady();
       }}
       onStopped={() => setIsRunning(false)}
-      onError={onError}
+      onError={error => {
+        if (!isCancellation(error)) {
+          onError(error);
+        }
+      }}
     />
   );
 }
