@@ -1,0 +1,58 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {IconButton} from '@/components/ui/IconButton';
+import {Text} from '@/components/ui/Text';
+import {isInRange} from '@/shared/lib/dateRange';
+import {addDays} from '@/shared/lib/plainDate';
+import {useToday} from '@/shared/lib/useNow';
+import {ChoiceChips} from '@/shared/ui/ChoiceChips';
+import {
+  formatPeriod,
+  getPeriod,
+  type Period,
+  PERIOD_UNIT_LABELS,
+} from '../model/period';
+
+interface PeriodPickerProps {
+  period: Period;
+  onChange(period: Period): void;
+}
+
+export function PeriodPicker({
+  period,
+  onChange,
+}: PeriodPickerProps): ReactElement {
+  const today = useToday();
+  const anchorDate = isInRange(today, period) ? today : period.start;
+  return (
+    <View className="-my-1 items-center">
+      <ChoiceChips
+        label="Period"
+        optionLabels={PERIOD_UNIT_LABELS}
+        value={period.unit}
+        onChange={unit => onChange(getPeriod(unit, anchorDate))}
+      />
+      <View className="flex-row items-center self-stretch">
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous period"
+          onPress={() =>
+            onChange(getPeriod(period.unit, addDays(period.start, -1)))
+          }
+        />
+        <Text aria-live="polite" variant="value" className="flex-1 text-center">
+          {formatPeriod(period)}
+        </Text>
+        <IconButton
+          icon={ChevronRight}
+          label="Next period"
+          onPress={() =>
+            onChange(getPeriod(period.unit, addDays(period.end, 1)))
+          }
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useDatabaseQuery} from '@/shared/db/useDatabaseQuery';
+import {getWeekRange} from '@/shared/lib/dateRange';
+import {formatPence} from '@/shared/lib/money';
+import {formatCount} from '@/shared/lib/text';
+import {useToday} from '@/shared/lib/useNow';
+import {FigureTile} from '@/shared/ui/FigureTile';
+import {computeTotals, loadLedger} from '../model/ledger';
+
+export function WeekTotalTile(): ReactElement {
+  const navigation = useNavigation();
+  const week = getWeekRange(useToday());
+  const {data: totals} = useDatabaseQuery(['weekTotals', week], database =>
+    loadLedger(database, week).then(computeTotals),
+  );
+  return (
+    <FigureTile
+      label="This week"
+      figure={totals && formatPence(totals.balancePence)}
+      caption={
+        totals
+          ? `${formatCount(totals.jobCount, 'job')}, after travel`
+          : 'Totals'
+      }
+      onPress={() => navigation.navigate('Totals')}
+    />
+  );
+}
