@@ -1,0 +1,7 @@
+import type {ReactElement} from 'react';
+import {PayslipList} from '@/features/payslips/ui/PayslipList';
+import {WeekTotalTile} from '@/features/totals/ui/WeekTotalTile';
+
+export function PayslipsScreen(): ReactElement {
+  return <PayslipList totalsTile={<WeekTotalTile />} />;
+}
