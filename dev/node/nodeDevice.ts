@@ -14,6 +14,7 @@ import {webCryptography} from '../fakes/webCryptography';
 import {createNodeFileSystem} from './nodeFileSystem';
 import {createNodeImageProcessor} from './nodeImageProcessor';
 import {createNodePdfPrinter} from './nodePdfPrinter';
+import {createNodePdfRenderer} from './nodePdfRenderer';
 import {createNodeSqlDriver, type NodeSqlDriver} from './nodeSqlDriver';
 import {nodeTextRecognizer} from './nodeTextRecognizer';
 
@@ -61,6 +62,7 @@ export function createNodeDevice(options: NodeDeviceOptions): NodeDevice {
       ImageViewer: () => null,
       keyValueStore: createMemoryKeyValueStore(),
       pdfPrinter: createNodePdfPrinter(fileSystem),
+      pdfRenderer: createNodePdfRenderer(fileSystem),
       secretStore: createMemoryKeyValueStore(),
       shareSheet: {
         shareFile: async () => undefined,

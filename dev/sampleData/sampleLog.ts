@@ -1,11 +1,13 @@
 import type {Logbook} from '@/app/startup/openLogbook';
 import {serializeJob} from '@/entities/job/model/jobRow';
+import {buildPayslipInsert} from '@/entities/payslip/model/payslipRepository';
 import {buildDelete, buildInsert} from '@/shared/db/statements';
 import {HOUR_MS} from '@/shared/lib/duration';
 import type {Services} from '@/shared/services/services';
 import {createRandom} from './random';
 import {createSampleJob, createSampleLegs} from './sampleJob';
 import {SAMPLE_LOCATIONS} from './sampleLocations';
+import {createSamplePayslips} from './samplePayslips';
 import {createSamplePhotos} from './samplePhotos';
 
 /** Spreads 4,000 jobs over five years. */
@@ -18,6 +20,7 @@ export interface SampleLogOptions {
   intervalMs?: number;
   /** Drafts have no photos. */
   photosPerJob?: number;
+  hasPayslips?: boolean;
 }
 
 /** Sample jobs are numbered from J1001, oldest first. */
@@ -28,12 +31,13 @@ export function getSampleJobNumber(jobIndex: number): string {
 /** The three newest jobs are a draft, one in progress and one collected. The rest are delivered. */
 export async function insertSampleLog(
   {database, fileStore}: Logbook,
-  {clock, fileSystem, imageProcessor}: Services,
+  {clock, cryptography, fileSystem, imageProcessor}: Services,
   {
     jobCount,
     seed = 1,
     intervalMs = DEFAULT_INTERVAL_MS,
     photosPerJob = 0,
+    hasPayslips = false,
   }: SampleLogOptions,
 ): Promise<void> {
   const random = createRandom(seed);
@@ -54,6 +58,12 @@ export async function insertSampleLog(
     jobs.filter(job => job.status !== 'draft'),
     photosPerJob,
   );
+  const payslips = hasPayslips
+    ? await createSamplePayslips(
+        {clock, cryptography, fileStore, fileSystem},
+        jobs,
+      )
+    : [];
 
   await database.write([
     ...SAMPLE_LOCATIONS.flatMap(location => [
@@ -63,5 +73,6 @@ export async function insertSampleLog(
     ...jobs.map(job => buildInsert('jobs', serializeJob(job))),
     ...legs.map(leg => buildInsert('legs', leg)),
     ...photos.map(photo => buildInsert('photos', photo)),
+    ...payslips.flatMap(buildPayslipInsert),
   ]);
 }

@@ -6,6 +6,7 @@ import {imageProcessorChecks, textRecognizerChecks} from './imageChecks';
 import {createKeyValueStoreChecks} from './keyValueStoreChecks';
 import {pdfEngineChecks} from './pdfEngineChecks';
 import {pdfPrinterChecks} from './pdfPrinterChecks';
+import {pdfRendererChecks} from './pdfRendererChecks';
 import {runtimeChecks} from './runtimeChecks';
 import type {ServiceChecks, TitledServiceCheck} from './serviceCheck';
 import {speechRecognizerChecks} from './speechRecognizerChecks';
@@ -20,6 +21,7 @@ const CHECKS_BY_SERVICE: Record<string, ServiceChecks> = {
   imageProcessor: imageProcessorChecks,
   keyValueStore: createKeyValueStoreChecks('keyValueStore'),
   pdfPrinter: {...pdfPrinterChecks, ...pdfEngineChecks},
+  pdfRenderer: pdfRendererChecks,
   runtime: runtimeChecks,
   secretStore: createKeyValueStoreChecks('secretStore'),
   speechRecognizer: speechRecognizerChecks,

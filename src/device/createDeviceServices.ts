@@ -15,6 +15,7 @@ import {deviceImageProcessor} from './deviceImageProcessor';
 import {DeviceImageViewer} from './DeviceImageViewer';
 import {createDeviceNetwork} from './deviceNetwork';
 import {devicePdfPrinter} from './devicePdfPrinter';
+import {devicePdfRenderer} from './devicePdfRenderer';
 import {devicePermissions} from './devicePermissions';
 import {deviceSecretStore} from './deviceSecretStore';
 import {deviceShareSheet} from './deviceShareSheet';
@@ -47,6 +48,7 @@ export function createDeviceServices(serverUrl: string | undefined): Services {
     keyValueStore: AsyncStorage,
     network,
     pdfPrinter: devicePdfPrinter,
+    pdfRenderer: devicePdfRenderer,
     permissions: devicePermissions,
     secretStore: deviceSecretStore,
     shareSheet: deviceShareSheet,

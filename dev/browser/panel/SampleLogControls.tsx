@@ -2,8 +2,12 @@ import {type ReactElement, useTransition} from 'react';
 import type {SampleLogOptions} from '../../sampleData/sampleLog';
 
 const SAMPLE_LOGS: Record<string, SampleLogOptions> = {
-  'Load a week of work': {jobCount: 12, photosPerJob: 6},
-  'Load five years of work': {jobCount: 4000, photosPerJob: 15},
+  'Load a week of work': {jobCount: 12, photosPerJob: 6, hasPayslips: true},
+  'Load five years of work': {
+    jobCount: 4000,
+    photosPerJob: 15,
+    hasPayslips: true,
+  },
 };
 
 export function SampleLogControls(): ReactElement {

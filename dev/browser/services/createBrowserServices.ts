@@ -14,6 +14,7 @@ import {createBrowserImageProcessor} from './browserImageProcessor';
 import {BrowserImageViewer} from './BrowserImageViewer';
 import {createBrowserKeyValueStore} from './browserKeyValueStore';
 import {createBrowserPdfPrinter} from './browserPdfPrinter';
+import {createBrowserPdfRenderer} from './browserPdfRenderer';
 import {createBrowserSqlDriver} from './browserSqlDriver';
 import {createBrowserTextRecognizer} from './browserTextRecognizer';
 import {downloadBlob, downloadFile} from './downloadFile';
@@ -47,6 +48,7 @@ export async function createBrowserServices(
     ImageViewer: BrowserImageViewer,
     keyValueStore: createBrowserKeyValueStore(`platebook-${phoneName}:`),
     pdfPrinter: createBrowserPdfPrinter(fileSystem),
+    pdfRenderer: createBrowserPdfRenderer(fileSystem),
     secretStore: createBrowserKeyValueStore(`platebook-${phoneName}-secrets:`),
     shareSheet: {
       shareFile: async (path, mimeType) =>

@@ -11,6 +11,10 @@ import {SignatureScreen} from '@/features/handover/ui/SignatureScreen';
 import {WalkRoundScreen} from '@/features/handover/ui/WalkRoundScreen';
 import {JobFormScreen} from '@/features/job-form/ui/JobFormScreen';
 import {LegEditorScreen} from '@/features/leg-editor/ui/LegEditorScreen';
+import {PayslipDetailScreen} from '@/features/payslips/ui/PayslipDetailScreen';
+import {PayslipEditorScreen} from '@/features/payslips/ui/PayslipEditorScreen';
+import {PayslipLineScreen} from '@/features/payslips/ui/PayslipLineScreen';
+import {UnpaidJobsScreen} from '@/features/payslips/ui/UnpaidJobsScreen';
 import {ExportLogScreen} from '@/features/pdf-export/ui/ExportLogScreen';
 import {PhotoCaptureScreen} from '@/features/photos/ui/PhotoCaptureScreen';
 import {PhotoEditorScreen} from '@/features/photos/ui/PhotoEditorScreen';
@@ -19,6 +23,7 @@ import {LocationEditorScreen} from '@/features/saved-locations/ui/LocationEditor
 import {LocationPickerScreen} from '@/features/saved-locations/ui/LocationPickerScreen';
 import {PasteJobScreen} from '@/features/scanner/ui/PasteJobScreen';
 import {ScannerScreen} from '@/features/scanner/ui/ScannerScreen';
+import {TotalsScreen} from '@/features/totals/ui/TotalsScreen';
 import {UpgradeScreen} from '@/features/upgrade/ui/UpgradeScreen';
 import {JobDetailScreen} from '../screens/JobDetailScreen';
 import type {StackRoutes} from './routes';
@@ -49,6 +54,15 @@ export function RootStack(): ReactElement {
         getComponent={() => LocationPickerScreen}
       />
       <Stack.Screen name="PasteJob" getComponent={() => PasteJobScreen} />
+      <Stack.Screen
+        name="PayslipDetail"
+        getComponent={() => PayslipDetailScreen}
+      />
+      <Stack.Screen
+        name="PayslipEditor"
+        getComponent={() => PayslipEditorScreen}
+      />
+      <Stack.Screen name="PayslipLine" getComponent={() => PayslipLineScreen} />
       <Stack.Screen name="Scanner" getComponent={() => ScannerScreen} />
       <Stack.Screen
         name="PhotoCapture"
@@ -64,6 +78,8 @@ export function RootStack(): ReactElement {
       />
       <Stack.Screen name="Restore" getComponent={() => RestoreScreen} />
       <Stack.Screen name="RestoreCode" getComponent={() => RestoreCodeScreen} />
+      <Stack.Screen name="Totals" getComponent={() => TotalsScreen} />
+      <Stack.Screen name="UnpaidJobs" getComponent={() => UnpaidJobsScreen} />
       <Stack.Screen name="Upgrade" getComponent={() => UpgradeScreen} />
       <Stack.Screen name="WalkRound" getComponent={() => WalkRoundScreen} />
     </Stack.Navigator>

@@ -3,6 +3,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Settings from 'lucide-react-native/icons/settings';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Icon} from '@/components/ui/Icon';
@@ -14,6 +15,7 @@ import type {TabRoutes} from './routes';
 const TABS: Record<keyof TabRoutes, {label: string; icon: LucideIcon}> = {
   Jobs: {label: 'Jobs', icon: ClipboardList},
   SavedLocations: {label: 'Saved Locations', icon: MapPin},
+  Payslips: {label: 'Payslips', icon: Wallet},
   Settings: {label: 'Settings', icon: Settings},
 };
 

@@ -2,6 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {SavedLocationsScreen} from '@/features/saved-locations/ui/SavedLocationsScreen';
 import {JobsScreen} from '../screens/JobsScreen';
+import {PayslipsScreen} from '../screens/PayslipsScreen';
 import {SettingsScreen} from '../screens/SettingsScreen';
 import type {TabRoutes} from './routes';
 import {TabBar} from './TabBar';
@@ -18,6 +19,7 @@ export function TabNavigator(): ReactElement {
         name="SavedLocations"
         getComponent={() => SavedLocationsScreen}
       />
+      <Tab.Screen name="Payslips" getComponent={() => PayslipsScreen} />
       <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );

@@ -5,6 +5,11 @@ import type {NumberedMark} from '@/entities/handover/model/damage';
 import type {Shot} from '@/entities/handover/model/photoSlots';
 import type {Job, Stop} from '@/entities/job/model/job';
 import type {Leg} from '@/entities/leg/model/leg';
+import type {
+  ConfirmedPayslip,
+  Payslip,
+  PayslipLine,
+} from '@/entities/payslip/model/payslip';
 import type {Photo, PhotoCategory} from '@/entities/photo/model/photo';
 import type {Acceptance} from '@/entities/reading/model/acceptance';
 import type {JobFormSource} from '@/features/job-form/model/jobFormSource';
@@ -14,6 +19,7 @@ import type {UpgradeReason} from '@/features/upgrade/ui/UpgradeScreen';
 export type TabRoutes = {
   Jobs: {createdJobId: string} | undefined;
   SavedLocations: undefined;
+  Payslips: undefined;
   Settings: undefined;
 };
 
@@ -41,6 +47,9 @@ export type StackRoutes = {
   LocationEditor: {location?: SavedLocation; address?: Address; stop?: Stop};
   LocationPicker: {stop: Stop};
   PasteJob: undefined;
+  PayslipDetail: {payslipId: string};
+  PayslipEditor: {payslip: Payslip};
+  PayslipLine: {payslip: ConfirmedPayslip; line: PayslipLine};
   Scanner: {target: ScanTarget};
   PhotoCapture: {jobId: string; category: PhotoCategory};
   PhotoEditor: {photo: Photo};
@@ -48,6 +57,8 @@ export type StackRoutes = {
   Signature: {jobId: string; stop: Stop};
   Restore: undefined;
   RestoreCode: undefined;
+  Totals: undefined;
+  UnpaidJobs: undefined;
   Upgrade: {reason?: UpgradeReason};
   WalkRound: {jobId: string; stop: Stop; shot?: Shot};
 };

@@ -20,6 +20,21 @@ export function dedupeBy<Item>(
   return [...itemsByKey.values()];
 }
 
+/** `Map.groupBy`, which Node 20 lacks. */
+export function groupBy<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key) ?? [];
+    group.push(item);
+    groups.set(key, group);
+  }
+  return groups;
+}
+
 /** Splits `items` into consecutive arrays of `chunkSize`. The last one may be shorter. */
 export function chunkArray<Item>(
   items: readonly Item[],

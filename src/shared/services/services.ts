@@ -16,6 +16,7 @@ import type {ImageViewerProps} from './imageViewer';
 import type {KeyValueStore} from './keyValueStore';
 import type {Network} from './network';
 import type {PdfPrinter} from './pdfPrinter';
+import type {PdfRenderer} from './pdfRenderer';
 import type {Permissions} from './permissions';
 import type {ShareSheet} from './shareSheet';
 import type {SpeechRecognizer} from './speechRecognizer';
@@ -40,6 +41,7 @@ export interface Services {
   keyValueStore: KeyValueStore;
   network: Network;
   pdfPrinter: PdfPrinter;
+  pdfRenderer: PdfRenderer;
   permissions: Permissions;
   secretStore: KeyValueStore;
   shareSheet: ShareSheet;

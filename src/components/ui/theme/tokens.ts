@@ -57,6 +57,7 @@ export const PALETTES = {light: LIGHT_PALETTE, dark: DARK_PALETTE};
 
 export const TYPE_SCALE = {
   display: {fontSize: 40, lineHeight: 48, fontWeight: '700'},
+  figure: {fontSize: 24, lineHeight: 30, fontWeight: '700'},
   title: {fontSize: 20, lineHeight: 26, fontWeight: '500'},
   value: {fontSize: 17, lineHeight: 22, fontWeight: '500'},
   heading: {fontSize: 16, lineHeight: 22, fontWeight: '700'},

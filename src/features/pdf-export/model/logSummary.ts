@@ -1,4 +1,4 @@
-import {getShortAddress} from '@/entities/address/model/address';
+import {describeRoute} from '@/entities/job/model/jobSummary';
 import {STATUS_LABELS} from '@/entities/job/model/status';
 import {LEG_MODE_LABELS} from '@/entities/leg/model/leg';
 import type {ReportContext} from '@/entities/report/model/report';
@@ -124,19 +124,9 @@ function buildContentsTable(entries: readonly LogEntry[]): Block[] {
       formatDate(entry.workDate),
       entry.jobNumber,
       getPlateText(entry),
-      describeRoute(entry),
+      describeRoute(entry.pickup, entry.dropoff),
       STATUS_LABELS[entry.status],
       {bookmarkId: entry.id},
     ]),
   });
-}
-
-function describeRoute({pickup, dropoff}: LogEntry): string {
-  return joinNonEmpty(
-    [
-      pickup && getShortAddress(pickup),
-      dropoff && `to ${getShortAddress(dropoff)}`,
-    ],
-    ' ',
-  );
 }

@@ -29,6 +29,8 @@ export interface Scanner extends Attempt {
   isSearching: boolean;
   selectMode(mode: ScanMode): void;
   pickImage(): void;
+  /** The scanner removes `imagePath` when it is done with it. */
+  scanImage(imagePath: string): void;
   restartCamera(): void;
   reportFailure(error: unknown): void;
 }
@@ -104,6 +106,7 @@ export function useScanner(initialMode: ScanMode): Scanner {
     isSearching: !isSettled && attempt.failureMessage === null,
     selectMode: nextMode => setAttempt(createAttempt(nextMode, imagePath)),
     pickImage: pickImage.run,
+    scanImage: path => setAttempt(createAttempt(mode, path)),
     restartCamera: () => setAttempt(createAttempt(mode, null)),
     reportFailure,
   };

@@ -10,6 +10,7 @@ import {Screen} from '@/shared/ui/Screen';
 import {getScannerConfig} from '../model/scanTarget';
 import {useAcceptReceipt} from '../model/useAcceptReceipt';
 import {useScanner} from '../model/useScanner';
+import {DocumentButtons} from './DocumentButtons';
 import {FieldPanel} from './FieldPanel';
 import {JobPanel} from './JobPanel';
 import {LiveCamera} from './LiveCamera';
@@ -60,6 +61,9 @@ export function ScannerScreen({route}: ScreenProps<'Scanner'>): ReactElement {
         <>
           {isCameraOn && (
             <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />
+          )}
+          {(target.type === 'job' || target.type === 'receipt') && (
+            <DocumentButtons scanner={scanner} />
           )}
           {cameraStatus !== 'denied' && (
             <IconButton

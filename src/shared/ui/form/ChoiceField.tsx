@@ -1,43 +1,13 @@
-import type {LucideIcon} from 'lucide-react-native';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
-import {Chip} from '@/components/ui/Chip';
-import {getKeys} from '@/shared/lib/object';
+import {ChoiceChips, type ChoiceChipsProps} from '../ChoiceChips';
 import {Field} from './Field';
 
-interface ChoiceFieldProps<Value extends string> {
-  label: string;
-  /** One chip per entry, in key order. */
-  optionLabels: Record<Value, string>;
-  optionIcons?: Record<Value, LucideIcon>;
-  value: Value | null;
-  onChange(value: Value): void;
-}
-
-export function ChoiceField<Value extends string>({
-  label,
-  optionLabels,
-  optionIcons,
-  value,
-  onChange,
-}: ChoiceFieldProps<Value>): ReactElement {
+export function ChoiceField<Value extends string>(
+  props: ChoiceChipsProps<Value>,
+): ReactElement {
   return (
-    <Field label={label}>
-      <View
-        role="radiogroup"
-        aria-label={label}
-        className="flex-row flex-wrap gap-x-2">
-        {getKeys(optionLabels).map(option => (
-          <Chip
-            key={option}
-            role="radio"
-            label={optionLabels[option]}
-            icon={optionIcons?.[option]}
-            isSelected={option === value}
-            onPress={() => onChange(option)}
-          />
-        ))}
-      </View>
+    <Field label={props.label}>
+      <ChoiceChips {...props} />
     </Field>
   );
 }
