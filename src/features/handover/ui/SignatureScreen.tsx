@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {Controller} from 'react-hook-form';
+import {View} from 'react-native';
 import {Button} from '@/components/ui/Button';
 import {Text} from '@/components/ui/Text';
 import {useEvidence} from '@/entities/handover/model/useEvidence';
@@ -25,11 +26,22 @@ export function SignatureScreen({
 }: ScreenProps<'Signature'>): ReactElement {
   const {jobId, stop} = route.params;
   const evidenceQuery = useEvidence(jobId);
+  // A pending photo would be missing from the summary, and would then void the signature.
+  const hasPendingPhotos = usePendingPhotos(jobId).some(
+    photo => photo.handoverSlot !== null,
+  );
+
   return (
     <Screen title={`Sign for ${STOP_LABELS[stop]}`} dismissButton="close">
-      <QueryView query={evidenceQuery}>
-        {evidence => <SignatureBody evidence={evidence} stop={stop} />}
-      </QueryView>
+      {hasPendingPhotos ? (
+        <View className="items-center p-8">
+          <PendingPhotosStatus jobId={jobId} />
+        </View>
+      ) : (
+        <QueryView query={evidenceQuery}>
+          {evidence => <SignatureBody evidence={evidence} stop={stop} />}
+        </QueryView>
+      )}
     </Screen>
   );
 }
@@ -37,11 +49,6 @@ export function SignatureScreen({
 function SignatureBody(props: RecordProps): ReactElement {
   const {editor, save, saveNobodyAvailable} = useSignatureEditor(props);
   const {form} = editor;
-  const jobId = props.evidence.job.id;
-  // A photo that is stored after signing would void the signature.
-  const hasPendingPhotos = usePendingPhotos(jobId).some(
-    photo => photo.handoverSlot !== null,
-  );
 
   return (
     <ScrollBody
@@ -57,7 +64,6 @@ function SignatureBody(props: RecordProps): ReactElement {
             label="Save"
             className="grow-[3]"
             isBusy={save.isRunning}
-            isDisabled={hasPendingPhotos}
             onPress={save.run}
           />
         </>
@@ -73,7 +79,6 @@ function SignatureBody(props: RecordProps): ReactElement {
             onPress={() => setFieldValue(form, 'pathData', '')}
           />
         }>
-        <PendingPhotosStatus jobId={jobId} />
         <Text>I agree that the record above is correct.</Text>
         <Controller
           control={form.control}

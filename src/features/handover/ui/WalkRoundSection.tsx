@@ -37,19 +37,21 @@ export function WalkRoundSection({evidence, stop}: RecordProps): ReactElement {
     <Section
       title="Walk-round"
       accessory={
-        missingCount === 0 ? (
-          <Badge tone="success" icon={Check} label="Complete" />
-        ) : (
-          <Button
-            variant="link"
-            label={
-              missingCount === SHOTS.length
-                ? `Take all ${missingCount}`
-                : `Take ${missingCount} more`
-            }
-            onPress={openCamera}
-          />
-        )
+        <PendingPhotosStatus jobId={jobId}>
+          {missingCount === 0 ? (
+            <Badge tone="success" icon={Check} label="Complete" />
+          ) : (
+            <Button
+              variant="link"
+              label={
+                missingCount === SHOTS.length
+                  ? `Take all ${missingCount}`
+                  : `Take ${missingCount} more`
+              }
+              onPress={openCamera}
+            />
+          )}
+        </PendingPhotosStatus>
       }>
       <TileGrid columnCount={isTextEnlarged ? 3 : 4}>
         {SHOTS.map(shot => {
@@ -76,7 +78,6 @@ export function WalkRoundSection({evidence, stop}: RecordProps): ReactElement {
           );
         })}
       </TileGrid>
-      <PendingPhotosStatus jobId={jobId} />
       <PhotoViewer viewer={viewer} />
     </Section>
   );

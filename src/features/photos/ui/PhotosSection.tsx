@@ -39,7 +39,11 @@ export function PhotosSection({job}: {job: Job}): ReactElement {
         <Section
           title="Photos"
           accessory={
-            photos.length > 0 && <AllPhotosButton job={job} photos={photos} />
+            <PendingPhotosStatus jobId={job.id}>
+              {photos.length > 0 && (
+                <AllPhotosButton job={job} photos={photos} />
+              )}
+            </PendingPhotosStatus>
           }>
           {photos.length === 0 ? (
             <Button
@@ -56,7 +60,6 @@ export function PhotosSection({job}: {job: Job}): ReactElement {
               <CameraTile label="Add photos" onPress={openCamera} />
             </TileGrid>
           )}
-          <PendingPhotosStatus jobId={job.id} />
           <PhotoViewer viewer={viewer} />
         </Section>
       )}
