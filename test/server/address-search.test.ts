@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import {isValidAddressQuery} from '@contract/address';
 import {startTestServer, type TestServer} from '../support/testServer';
-import {createPublisherFiles, formatCodePoint} from './support/addressFiles';
+import {
+  createPublisherFiles,
+  formatCodePoint,
+  formatGeoNames,
+} from './support/addressFiles';
 import {importFiles, searchAddresses} from './support/addressServer';
 
 const AUCTION =
@@ -17,7 +21,11 @@ beforeAll(async () => {
     ...(await createPublisherFiles()),
     'm.csv': formatCodePoint([...'ABDEFGHJLN'].map(letter => `M1 1Z${letter}`)),
     'sectors.csv': 'sector,post_town\nGU17 9,Camberley\nGU17 0,Farnborough',
-    'streets.csv': 'postcode,street\nLS1 4ZB,Tanner Road',
+    'streets.csv': 'postcode,street\nLS1 4ZB,Tanner Road\nYO1 9ZZ,The Butts',
+    'localities.txt': formatGeoNames([
+      ['YO8', 'Wexby upon Avon'],
+      ['YO7', 'Butts'],
+    ]),
     'motor-sites.csv': [
       'fhrs_id,kind,name,address1,address2,address3,address4,postcode',
       '1,auction,Spoon Catering At British Car Auctions,British Car Auctions,Blackmoor Airfield,Oxley,,GU17 9ZZ',
@@ -47,6 +55,9 @@ test('responds with the four address fields', async () => {
 test.each([
   ['ls1', 'Leeds, LS1 4ZA'],
   ['LS1 5', 'Leeds, LS1 5ZZ'],
+  ['ls1-5', 'Leeds, LS1 5ZZ'],
+  ['ls 1 5 z', 'Leeds, LS1 5ZZ'],
+  ['ls 12', 'Armley, Leeds, LS12 6ZZ'],
   ['ls15z', 'Leeds, LS1 5ZZ'],
   ['ls12', 'Armley, Leeds, LS12 6ZZ'],
   ['b29', 'Birmingham, B2 9ZZ'],
@@ -93,6 +104,10 @@ test.each([
   ['saint wilfrid’s cl, leeds', "St Wilfrid's Close, Armley, Leeds"],
   ['lon ffug porthaethwy', 'Lôn Ffug, Menai Bridge'],
   ['mock lane menai', 'Mock Lane, Menai Bridge'],
+  ['tanner road yo17z', 'Tanner Road, York'],
+  ['Tanner Road, York, North Yorkshire, England, UK', 'Tanner Road, York'],
+  ['taner road york yorks', 'Tanner Road, York'],
+  ['wexby on avon', 'Wexby upon Avon'],
   ['nether ox', 'Nether Oxby, Leeds'],
   ['leeds', 'Leeds'],
 ])('finds the street or locality "%s"', async (query, expected) => {
@@ -135,6 +150,11 @@ test.each([
   ['12-14 tanner road york', '12-14 Tanner Road, York'],
   ['unit 7 tanner road york', 'Unit 7, Tanner Road, York'],
   ['unit 7, 12 tanner road york', 'Unit 7, 12 Tanner Road, York'],
+  ['unit b tanner road york', 'Unit B, Tanner Road, York'],
+  ['apartment 3, 12 tanner road york', 'Apartment 3, 12 Tanner Road, York'],
+  ['no. 12 tanner road york', '12 Tanner Road, York'],
+  ['12 the butts', '12 The Butts, York'],
+  ['ls1 4zb, 12', '12 Tanner Road, Leeds, LS1 4ZB'],
   ['2 tanner road leeds', '2 Tanner Road, Leeds'],
   ['12 ls1 4zb', '12 Tanner Road, Leeds, LS1 4ZB'],
   ['12 tanner rd ls14zb', '12 Tanner Road, Leeds, LS1 4ZB'],
@@ -143,12 +163,53 @@ test.each([
   expect(await getBestSuggestion(query)).toBe(expected);
 });
 
-test.each(['xylophone works', '!!', '12'])(
-  'finds nothing for "%s"',
-  async query => {
-    expect(await searchAddresses(server, query)).toEqual([]);
+test.each([
+  ['LSI 5ZZ', 'Leeds, LS1 5ZZ'],
+  ['Y01 OXX', 'York, YO1 0XX'],
+  ['12 Mill Lane gu17oxx', '12 Mill Lane, Farnborough, GU17 0XX'],
+])(
+  'corrects the homoglyphs in the postcode of "%s"',
+  async (query, expected) => {
+    expect(await getBestSuggestion(query)).toBe(expected);
   },
 );
+
+test.each([
+  '12 Mill Lane, Leeds, West Yorkshire, LS1 4ZB',
+  '12 Mill Lane, West Yorkshire LS1 4ZB, United Kingdom',
+  '12 MILL LANE LEEDS LS1 4ZB UK',
+  '12 Mill Lane\nLeeds\nLS1 4ZB\nEngland',
+])('drops the county and country from %j', async query => {
+  expect(await getBestSuggestion(query)).toBe('12 Mill Lane, Leeds, LS1 4ZB');
+});
+
+test.each(['Acme UK', 'Acme East Kent', 'Acme of Leeds'])(
+  'keeps the whole name "%s" before a postcode',
+  async name => {
+    expect(await getBestSuggestion(`${name} LS1 4ZB`)).toBe(
+      `${name}, Leeds, LS1 4ZB`,
+    );
+  },
+);
+
+test.each([
+  ['rose cottage, tanner road, york', 'Rose Cottage, Tanner Road, York'],
+  ['Acme Cars\n12 Tanner Rd\nYork', 'Acme Cars, 12 Tanner Road, York'],
+  ['unit 4, acme park, nether oxby', 'Unit 4, Acme Park, Nether Oxby, Leeds'],
+  ['12 unlisted street, leeds', '12 Unlisted Street, Leeds'],
+])('keeps the unlisted first line of %j', async (query, expected) => {
+  expect(await searchAddresses(server, query)).toEqual([expected]);
+});
+
+test.each([
+  'xylophone works',
+  'xylophone, zither',
+  'big old xylophone',
+  '!!',
+  '12',
+])('finds nothing for "%s"', async query => {
+  expect(await searchAddresses(server, query)).toEqual([]);
+});
 
 test('returns at most eight suggestions', async () => {
   expect(await searchAddresses(server, 'M1 1')).toHaveLength(8);

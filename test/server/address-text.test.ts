@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import {convertToTitleCase} from '../../server/src/address/import/titleCase';
 import {
   getSpellingKeys,
   isOneEditApart,
 } from '../../server/src/address/spelling';
+import {convertToTitleCase} from '../../server/src/address/titleCase';
 
 const ALPHABET = [...'abc'];
 const terms = fc.string({

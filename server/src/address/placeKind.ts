@@ -14,3 +14,8 @@ export const TRADE_SITE_KINDS: readonly PlaceKind[] = [
   'operatorSite',
   'auction',
 ];
+
+/** These kinds contain many addresses, whereas any other is one address. */
+export function isStreetOrLocality(kind: PlaceKind): boolean {
+  return kind === 'street' || kind === 'locality';
+}

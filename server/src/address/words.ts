@@ -3,14 +3,17 @@ export const STOP_WORDS = ['and', 'limited', 'ltd', 'plc', 'the'];
 
 /** Abbreviations that are a prefix of their word, such as "ave", need no entry. */
 const CANONICAL_WORDS = new Map([
+  ['blvd', 'boulevard'],
   ['center', 'centre'],
   ['ct', 'court'],
   ['ctr', 'centre'],
   ['gdns', 'gardens'],
   ['ln', 'lane'],
+  ['pde', 'parade'],
   ['pk', 'park'],
   ['rd', 'road'],
   ['saint', 'st'],
+  ['tce', 'terrace'],
 ]);
 
 /** Normalises both imported text and queries. Each word consists of `a-z` and `0-9` only. */

@@ -24,6 +24,10 @@ export async function findPlaces(
   pool: Pool,
   wordLists: string[][],
 ): Promise<PlaceMatch[]> {
+  // Also removes duplicate lists.
+  const indexQueryByWords = new Map(
+    wordLists.map(words => [words.join(' '), createIndexQuery(words)]),
+  );
   // IS TRUE makes its condition a filter instead of a part of the index scan.
   const {rows} = await pool.query<PlaceMatch>({
     name: 'findPlaces',
@@ -39,10 +43,7 @@ export async function findPlaces(
           LIMIT ${MAX_MATCHES_PER_WORD_LIST}
         ) AS place
       LIMIT ${MAX_MATCH_COUNT}`,
-    values: [
-      wordLists.map(words => words.join(' ')),
-      wordLists.map(createIndexQuery),
-    ],
+    values: [[...indexQueryByWords.keys()], [...indexQueryByWords.values()]],
   });
   return rows;
 }

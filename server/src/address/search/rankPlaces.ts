@@ -1,8 +1,7 @@
-import type {AddressSuggestion} from '../../../../contract/address';
-import {TRADE_SITE_KINDS} from '../placeKind';
+import {isStreetOrLocality, TRADE_SITE_KINDS} from '../placeKind';
 import {splitWords} from '../words';
 import type {PlaceMatch} from './findPlaces';
-import {formatStreetLine} from './suggestions';
+import {formatStreetLine} from './typedAddress';
 
 /** A query word takes the first score that applies. A match elsewhere in the address scores 0. */
 const WORD_SCORES = [
@@ -13,11 +12,13 @@ const WORD_SCORES = [
 ] as const;
 const UNMATCHED_NAME_WORD_PENALTY = 0.5;
 const TRADE_SITE_BONUS = 1.5;
+/** After a house number, a street is likelier than a locality of the same name. */
+const NUMBERED_LOCALITY_PENALTY = 0.25;
 /** Lists a street's postcodes after other close matches, but before the businesses on it. */
 const STREET_POSTCODE_PENALTY = 1.25;
 
 interface ScoredAddress {
-  address: AddressSuggestion;
+  address: PlaceMatch;
   score: number;
 }
 
@@ -25,7 +26,7 @@ interface ScoredAddress {
 export function rankPlaces(
   matches: PlaceMatch[],
   houseNumber: string,
-): AddressSuggestion[] {
+): PlaceMatch[] {
   const houseNumberWords = splitWords(houseNumber);
   return matches
     .flatMap(match =>
@@ -41,6 +42,9 @@ function scoreMatch(match: PlaceMatch, houseNumberWords: string[]): number {
     town: match.townWords.split(' '),
   };
   let totalScore = TRADE_SITE_KINDS.includes(match.kind) ? TRADE_SITE_BONUS : 0;
+  if (match.kind === 'locality' && houseNumberWords.length > 0) {
+    totalScore -= NUMBERED_LOCALITY_PENALTY;
+  }
 
   for (const queryWord of [
     ...match.queryWords.split(' '),
@@ -66,7 +70,7 @@ function listAddresses(
   score: number,
   houseNumber: string,
 ): ScoredAddress[] {
-  if (match.kind !== 'street' && match.kind !== 'locality') {
+  if (!isStreetOrLocality(match.kind)) {
     return [{address: match, score}];
   }
   const address = {...match, line1: formatStreetLine(houseNumber, match.line1)};

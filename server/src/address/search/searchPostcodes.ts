@@ -2,13 +2,14 @@ import type {Pool} from 'pg';
 import type {AddressSuggestion} from '../../../../contract/address';
 import {PLACE_KINDS, type PlaceKind, TRADE_SITE_KINDS} from '../placeKind';
 import {getPostcodePrefixes} from '../postcodeParts';
-import {getNameKey, splitWords} from '../words';
-import type {AddressQuery} from './parseQuery';
+import {splitWords} from '../words';
 import {
-  capitalizeWords,
-  formatStreetLine,
-  MAX_SUGGESTION_COUNT,
-} from './suggestions';
+  correctPostcodeHomoglyphs,
+  parsePostcodePrefixes,
+  parseQuery,
+} from './parseQuery';
+import {MAX_SUGGESTION_COUNT} from './suggestions';
+import {mergeTypedLines} from './typedAddress';
 
 /** Above the number of businesses in any one postcode. */
 const MAX_BUSINESS_COUNT = 50;
@@ -18,20 +19,30 @@ interface PostcodeRow extends AddressSuggestion {
   nameWords: string | null;
 }
 
-/** Returns the trade sites whose postcode starts with `prefix`, and then the postcodes that do. */
-export function searchPostcodePrefix(
+/** Returns the trade sites whose postcode starts with the query, and then the postcodes that do. */
+export async function searchPartialPostcode(
   pool: Pool,
-  prefix: string,
+  queryText: string,
 ): Promise<AddressSuggestion[]> {
-  return findRows(pool, prefix, TRADE_SITE_KINDS);
+  for (const prefix of parsePostcodePrefixes(queryText)) {
+    const rows = await findRows(pool, prefix, TRADE_SITE_KINDS);
+    if (rows.length > 0) {
+      return rows;
+    }
+  }
+  return [];
 }
 
 /** Returns the businesses that the query names, the typed address, and the other businesses. */
-export async function searchPostcode(
+export async function searchCompletePostcode(
   pool: Pool,
-  postcode: string,
-  query: AddressQuery,
+  queryText: string,
 ): Promise<AddressSuggestion[]> {
+  const query = parseQuery(queryText);
+  const {postcode} = query;
+  if (!postcode) {
+    return [];
+  }
   const rows = await findRows(pool, postcode, PLACE_KINDS);
   const businesses = rows.filter(row => row.nameWords !== null);
   const listedAddresses = rows.filter(row => row.nameWords === null);
@@ -49,6 +60,13 @@ export async function searchPostcode(
     ...addresses.map(address => mergeTypedLines(address, query)),
     ...businesses,
   ];
+}
+
+export function searchMistypedPostcode(
+  pool: Pool,
+  queryText: string,
+): Promise<AddressSuggestion[]> {
+  return searchCompletePostcode(pool, correctPostcodeHomoglyphs(queryText));
 }
 
 async function findRows(
@@ -84,35 +102,4 @@ async function findUnlistedPostcode(
     [getPostcodePrefixes(postcode)],
   );
   return rows.map(({town}) => ({line1: '', line2: '', town, postcode}));
-}
-
-/** Keeps the typed house number, and the typed lines unless `address` already has all their words. */
-function mergeTypedLines(
-  address: AddressSuggestion,
-  {houseNumber, text}: AddressQuery,
-): AddressSuggestion {
-  const {line1, line2, town} = address;
-  const knownWords = splitWords(`${line1} ${line2} ${town}`);
-  const isKnown = splitWords(text).every(word =>
-    knownWords.some(knownWord => knownWord.startsWith(word)),
-  );
-  const [street = '', ...otherLines] = isKnown
-    ? [line1, line2]
-    : capitalizeWords(removeTrailingTown(text, town))
-        .split(',')
-        .map(line => line.trim())
-        .filter(Boolean);
-  return {
-    ...address,
-    line1: formatStreetLine(houseNumber, street),
-    line2: otherLines.join(', '),
-  };
-}
-
-function removeTrailingTown(text: string, town: string): string {
-  const townKey = getNameKey(town);
-  const townStart = [...text.matchAll(/[ ,]/g)].find(
-    ({index}) => getNameKey(text.slice(index)) === townKey,
-  );
-  return text.slice(0, townStart?.index);
 }

@@ -2,18 +2,6 @@ import type {AddressSuggestion} from '../../../../contract/address';
 
 export const MAX_SUGGESTION_COUNT = 8;
 
-/** Upper-cases the first letter of each word that the driver typed. */
-export function capitalizeWords(text: string): string {
-  return text.replace(/(?<=^|[ ,])\p{Ll}/gu, letter => letter.toUpperCase());
-}
-
-/** Gives "12 Mill Lane" or "Unit 4, Mill Lane". Either argument can be empty. */
-export function formatStreetLine(houseNumber: string, street: string): string {
-  const isUnitOnly = /^[a-z]+ \S+$/i.test(houseNumber);
-  const separator = isUnitOnly ? ', ' : ' ';
-  return [capitalizeWords(houseNumber), street].filter(Boolean).join(separator);
-}
-
 /** Returns the first distinct addresses, without any other properties that they have. */
 export function selectSuggestions(
   addresses: AddressSuggestion[],

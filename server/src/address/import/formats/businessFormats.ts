@@ -1,5 +1,5 @@
+import {convertToTitleCase} from '../../titleCase';
 import {createLocationRecords} from '../addressRecord';
-import {convertToTitleCase} from '../titleCase';
 import {defineHeaderFormat} from './tableFormat';
 
 const AUCTION_PATTERN = /\b(auctions?|aston barclay|bca|manheim)\b/i;
