@@ -1,3 +1,4 @@
+import {EventEmitter, once} from 'node:events';
 import {gzipSync} from 'node:zlib';
 import {createLocationRecords} from '../../server/src/address/import/addressRecord';
 import {replaceAddressData} from '../../server/src/address/import/replaceAddressData';
@@ -118,6 +119,12 @@ test('reports skipped rows and ignored files', async () => {
   expect(progress).toContain('sites.xlsx: ignored');
 });
 
+test('reports the format of each file', async () => {
+  expect(await importFiles(server, PREVIOUS_FILES)).toMatch(
+    /sites\.csv: .* \(operator sites\)/,
+  );
+});
+
 test('merges rows that several files repeat', async () => {
   const progress = await importFiles(server, {
     ...PREVIOUS_FILES,
@@ -145,6 +152,25 @@ test('serves the previous data during an import', async () => {
   await replaceAddressData(server.pool, generateRecords(), () => undefined);
 
   expect(suggestions).toEqual([PREVIOUS_SITE]);
+});
+
+test('serves searches while an import waits for a long reader', async () => {
+  const reader = await server.pool.connect();
+  await reader.query('BEGIN; SELECT FROM address.terms');
+  const progress = new EventEmitter();
+  const importResult = replaceAddressData(
+    server.pool,
+    createLocationRecords('postcode', {postcode: 'LS1 4ZA'}),
+    message => message.startsWith('Waiting') && progress.emit('waiting'),
+  );
+  await once(progress, 'waiting');
+
+  const suggestions = await searchAddresses(server, 'previous');
+  reader.release(true);
+  await importResult;
+
+  expect(suggestions).toEqual([PREVIOUS_SITE]);
+  expect(await searchAddresses(server, 'LS1')).toEqual(['LS1 4ZA']);
 });
 
 test('no search fails while concurrent imports replace the tables', async () => {
@@ -177,6 +203,11 @@ describe('a failed import names the cause and keeps the previous data', () => {
     [
       'an error page',
       {'a.csv': '<html>Not found</html>'},
+      'a.csv: unrecognised format',
+    ],
+    [
+      'sites with an unknown name heading',
+      {'a.csv': 'Venue,Street,Postcode\nHub,Dock Way,DN14 5ZZ'},
       'a.csv: unrecognised format',
     ],
     [

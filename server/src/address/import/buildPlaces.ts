@@ -1,7 +1,7 @@
 import type {PoolClient} from 'pg';
 import {PLACE_KINDS} from '../placeKind';
 import {getSpellingKeys} from '../spelling';
-import {BATCH_ROW_COUNT, insertRows} from './importSchema';
+import {BATCH_ROW_COUNT, insertRows} from './insertRows';
 import {createPlaceRow, type MergedPlace, type PlaceRow} from './placeRow';
 import {formatCount, type ReportProgress} from './progress';
 import type {TownDirectory} from './townEstimator';

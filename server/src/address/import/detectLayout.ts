@@ -24,7 +24,7 @@ export const CSV_OPTIONS = {
   ltrim: true,
 } satisfies Options;
 
-interface TableLayout {
+export interface TableLayout {
   format: TableFormat;
   encoding: string;
   delimiter: string;

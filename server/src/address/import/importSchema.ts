@@ -1,9 +1,15 @@
-import type {PoolClient} from 'pg';
+import {setTimeout} from 'node:timers/promises';
+import {DatabaseError, type PoolClient} from 'pg';
+import {SECOND_MS} from '../../duration';
+import type {ReportProgress} from './progress';
 
 /** In the order in which searches lock them, so that replacing them cannot deadlock. */
 const TABLE_NAMES = ['places', 'postcodes', 'towns', 'terms'];
 
-export const BATCH_ROW_COUNT = 10_000;
+/** Above the default `deadlock_timeout`, after which PostgreSQL cancels a blocking autovacuum. */
+const LOCK_TIMEOUT_MS = 1.5 * SECOND_MS;
+const LOCK_RETRY_DELAY_MS = 3 * SECOND_MS;
+const LOCK_NOT_AVAILABLE_CODE = '55P03';
 
 /**
  * Creates `address_import` with empty, unindexed copies of the tables of `address`.
@@ -29,37 +35,39 @@ export async function createImportIndexes(client: PoolClient): Promise<void> {
   await client.query(`ANALYZE ${listTables('address_import')}`);
 }
 
-/** Searches wait only from this call until the commit. */
-export async function activateImportSchema(client: PoolClient): Promise<void> {
+/** Replaces `address` with `address_import`. Searches wait from then until the commit. */
+export async function activateImportSchema(
+  client: PoolClient,
+  reportProgress: ReportProgress,
+): Promise<void> {
+  while (!(await tryLockTables(client))) {
+    reportProgress('Waiting for another session to release the address tables');
+    await setTimeout(LOCK_RETRY_DELAY_MS);
+  }
   await client.query(`
     DROP TABLE ${listTables('address')};
     DROP SCHEMA address;
     ALTER SCHEMA address_import RENAME TO address`);
 }
 
-/** Each row's property names are the table's column names. */
-export async function insertRows(
-  client: PoolClient,
-  tableName: string,
-  rows: Iterable<object> | AsyncIterable<object>,
-): Promise<void> {
-  let batch: object[] = [];
-
-  async function flushBatch(): Promise<void> {
-    await client.query(
-      `INSERT INTO ${tableName} SELECT * FROM json_populate_recordset(NULL::${tableName}, $1)`,
-      [JSON.stringify(batch)],
-    );
-    batch = [];
-  }
-
-  for await (const row of rows) {
-    batch.push(row);
-    if (batch.length === BATCH_ROW_COUNT) {
-      await flushBatch();
+/** Searches queue behind a pending lock, so it must not wait for a long reader such as pg_dump. */
+async function tryLockTables(client: PoolClient): Promise<boolean> {
+  try {
+    await client.query(`
+      SAVEPOINT before_lock;
+      SET LOCAL lock_timeout = ${LOCK_TIMEOUT_MS};
+      LOCK TABLE ${listTables('address')}`);
+    return true;
+  } catch (error) {
+    if (
+      error instanceof DatabaseError &&
+      error.code === LOCK_NOT_AVAILABLE_CODE
+    ) {
+      await client.query('ROLLBACK TO before_lock; RELEASE before_lock');
+      return false;
     }
+    throw error;
   }
-  await flushBatch();
 }
 
 function listTables(schemaName: string): string {

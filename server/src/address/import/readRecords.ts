@@ -27,10 +27,13 @@ async function* readFileRecords(
   filePath: string,
   reportProgress: ReportProgress,
 ): AsyncGenerator<AddressRecord> {
+  const formatNames = new Set<string>();
   let rowCount = 0;
   let skippedRowCount = 0;
   for await (const content of openTables(filePath)) {
-    for await (const records of readTable(content)) {
+    const {formatName, rows} = await readTable(content);
+    formatNames.add(formatName);
+    for await (const records of rows) {
       yield* records;
       rowCount += 1;
       skippedRowCount += records.length === 0 ? 1 : 0;
@@ -44,6 +47,6 @@ async function* readFileRecords(
     throw new Error('no valid rows');
   }
   reportProgress(
-    `${filePath}: ${formatCount(rowCount)} rows, ${formatCount(skippedRowCount)} skipped`,
+    `${filePath}: ${formatCount(rowCount)} rows, ${formatCount(skippedRowCount)} skipped (${[...formatNames].join(', ')})`,
   );
 }

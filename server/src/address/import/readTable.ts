@@ -2,7 +2,7 @@ import {pipeline} from 'node:stream';
 import {parse} from 'csv-parse';
 import {decodeStream} from 'iconv-lite';
 import type {AddressRecord} from './addressRecord';
-import {CSV_OPTIONS, detectLayout} from './detectLayout';
+import {CSV_OPTIONS, detectLayout, type TableLayout} from './detectLayout';
 import type {TableContent} from './openFiles';
 import {prefixError} from './prefixError';
 
@@ -11,13 +11,22 @@ const HEAD_BYTE_COUNT = 1024 * 1024;
 /** NUL padding, soft hyphens, zero-width spaces and direction marks from pasted text. */
 const INVISIBLE_CHARACTER_PATTERN = /[\0\u00AD\u200B\u200E\u200F]/g;
 
-/** Yields the records of each data row. A skipped row has none. */
-export async function* readTable(
-  content: TableContent,
-): AsyncGenerator<AddressRecord[]> {
+interface Table {
+  formatName: string;
+  /** The records of each data row. A skipped row has none. */
+  rows: AsyncIterable<AddressRecord[]>;
+}
+
+export async function readTable(content: TableContent): Promise<Table> {
   const {head, chunks} = await peekContent(content);
-  const {format, encoding, delimiter, columnNames, leadingRowCount} =
-    detectLayout(head);
+  const layout = detectLayout(head);
+  return {formatName: layout.format.name, rows: parseRows(chunks, layout)};
+}
+
+async function* parseRows(
+  chunks: TableContent,
+  {format, encoding, delimiter, columnNames, leadingRowCount}: TableLayout,
+): AsyncGenerator<AddressRecord[]> {
   const rows: AsyncIterable<string[]> = pipeline(
     chunks,
     decodeStream(encoding),

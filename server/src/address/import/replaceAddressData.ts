@@ -6,8 +6,8 @@ import {
   activateImportSchema,
   createImportIndexes,
   createImportSchema,
-  insertRows,
 } from './importSchema';
+import {insertRows} from './insertRows';
 import {formatCount, type ReportProgress} from './progress';
 import {type TownDirectory, TownEstimator} from './townEstimator';
 
@@ -38,7 +38,7 @@ export async function replaceAddressData(
 
     reportProgress('Building indexes');
     await createImportIndexes(client);
-    await activateImportSchema(client);
+    await activateImportSchema(client, reportProgress);
     return `Imported ${formatCount(postcodeCount)} postcode rows and ${formatCount(placeCount)} places`;
   });
   reportProgress(summary);

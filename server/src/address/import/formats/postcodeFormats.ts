@@ -54,15 +54,17 @@ const onsDirectoryFormat = defineHeaderFormat(
   },
 );
 
-const postcodeStreetFormat = defineHeaderFormat(
-  'streets by postcode',
-  ['postcode', 'street'],
-  getCell =>
+/** Allows no other column. A list of sites with an unknown name heading also has these two. */
+const postcodeStreetFormat: TableFormat = {
+  name: 'streets by postcode',
+  hasHeaderRow: true,
+  matchColumns: cells => (cells.join() === 'postcode,street' ? cells : null),
+  parseRow: getCell =>
     createLocationRecords('street', {
       name: getCell('street'),
       postcode: getCell('postcode'),
     }),
-);
+};
 
 const postTownFormats = ['sector', 'district'].map(prefixColumn =>
   defineHeaderFormat(
