@@ -1,3 +1,4 @@
+import {isIP} from 'node:net';
 import {
   type InferType,
   number,
@@ -27,6 +28,10 @@ function createUrlSchema(): StringSchema {
   );
 }
 
+function isValidProxy(proxy: string): boolean {
+  return proxy === 'loopback' || isIP(proxy.replace(/\/\d+$/, '')) !== 0;
+}
+
 /** No message may quote a value, because values include secrets. */
 const configSchema = object({
   DATABASE_URL: string()
@@ -37,7 +42,11 @@ const configSchema = object({
   LOG_LEVEL: string()
     .oneOf(['info', 'warn', 'error', 'silent'])
     .default('info'),
-  TRUSTED_PROXIES: string(),
+  TRUSTED_PROXIES: string().test(
+    'proxies',
+    '${path} must list IP addresses, CIDR ranges or loopback, separated by commas',
+    value => !value || value.split(/\s*,\s*/).every(isValidProxy),
+  ),
   CALLER_LIMIT_FACTOR: createIntegerSchema(1).default(1),
   // The maximum leaves time for a partial result to arrive within the app's 10 s timeout.
   REGISTRY_TIMEOUT_MS: createIntegerSchema(1).max(9000).default(6000),

@@ -26,7 +26,8 @@ export async function runInTransaction<Result>(
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK');
+    // If the connection was lost, the rollback also fails, and `error` is the one to report.
+    await client.query('ROLLBACK').catch(() => undefined);
     throw error;
   } finally {
     client.release();

@@ -72,6 +72,14 @@ test('exits with a message if the configuration is invalid', async () => {
   expect(output).toContain('DATABASE_URL must be set');
 });
 
+test('names a malformed DATABASE_URL without printing its password', async () => {
+  const {output} = await spawnServer({
+    DATABASE_URL: 'postgresql://user:pass#word@127.0.0.1/platebook',
+  });
+
+  expect(output).toBe('Cannot connect to DATABASE_URL: Invalid URL\n');
+});
+
 test('on SIGTERM, completes the request in progress and exits with 0', async () => {
   const apis = await startFakeProviderApis({
     async dvla() {
