@@ -1,6 +1,7 @@
-import {PDFDocument} from 'pdf-lib';
+import {PDFDocument, PDFName} from 'pdf-lib';
 import {AbortError} from '@/shared/lib/abort';
 import {buildParagraph} from '@/shared/pdf/blocks/text';
+import {MAX_PDF_BYTE_COUNT} from '@/shared/pdf/limits';
 import {PRINT_TIMEOUT_MS} from '@/shared/pdf/print/printBatch';
 import type {PrintTask} from '@/shared/pdf/print/printTask';
 import {exportReport} from '../../dev/node/exportReport';
@@ -27,16 +28,27 @@ function exportPages(pageCount: number, taskOverrides: Partial<PrintTask>) {
   );
 }
 
+async function createBlankPdf(pageCount: number, paddingByteCount = 0) {
+  const document = await PDFDocument.create();
+  const {context} = document;
+  const padding = context.register(
+    context.stream(new Uint8Array(paddingByteCount)),
+  );
+  for (let index = 0; index < pageCount; index++) {
+    document.addPage().node.set(PDFName.Contents, padding);
+  }
+  return document.save();
+}
+
 /** Prints `pageCount` blank pages, whatever the HTML. */
 function createFakePrinter(pageCount: number) {
   return {
     printHtml: jest.fn(async () => {
-      const document = await PDFDocument.create();
-      for (let index = 0; index < pageCount; index++) {
-        document.addPage();
-      }
       const path = logbook.fileStore.createTemporaryPath('pdf');
-      await logbook.services.fileSystem.writeBytes(path, await document.save());
+      await logbook.services.fileSystem.writeBytes(
+        path,
+        await createBlankPdf(pageCount),
+      );
       return path;
     }),
   };
@@ -54,6 +66,51 @@ test('an abort stops the printing and leaves no file', async () => {
 
   await expect(result).rejects.toThrow(AbortError);
   expect(pdfPrinter.printHtml).toHaveBeenCalledTimes(1);
+  expect(listCachedFiles(logbook)).toEqual([]);
+});
+
+test('an abort after the last batch leaves no file', async () => {
+  const controller = new AbortController();
+  const {fileSystem} = logbook.services;
+  async function appendBytes(path: string, bytes: Uint8Array) {
+    await fileSystem.appendBytes(path, bytes);
+    if (Buffer.from(bytes).includes('%%EOF')) {
+      controller.abort();
+    }
+  }
+
+  const result = exportPages(1, {
+    pdfPrinter: createFakePrinter(1),
+    fileSystem: {...fileSystem, appendBytes},
+    signal: controller.signal,
+  });
+
+  await expect(result).rejects.toThrow(AbortError);
+  expect(listCachedFiles(logbook)).toEqual([]);
+});
+
+test('an export stops at the batch that exceeds 1 GB and leaves no file', async () => {
+  const maxBatchCount = 10;
+  const batchBytes = await createBlankPdf(
+    40,
+    MAX_PDF_BYTE_COUNT / maxBatchCount,
+  );
+  const pdfPrinter = createFakePrinter(40);
+  const {fileSystem} = logbook.services;
+
+  const result = exportPages(40 * (maxBatchCount + 1), {
+    pdfPrinter,
+    // Keeps the gigabyte off the disk.
+    fileSystem: {
+      ...fileSystem,
+      readBytes: async () => batchBytes,
+      appendBytes: (path, bytes) =>
+        fileSystem.appendBytes(path, bytes.slice(0, 1)),
+    },
+  });
+
+  await expect(result).rejects.toThrow('The PDF would be over 1 GB');
+  expect(pdfPrinter.printHtml).toHaveBeenCalledTimes(maxBatchCount);
   expect(listCachedFiles(logbook)).toEqual([]);
 });
 
@@ -121,4 +178,15 @@ test('a repeated export replaces the earlier file', async () => {
   await exportPages(1, {pdfPrinter: createFakePrinter(1)});
 
   expect(listCachedFiles(logbook)).toEqual(['test.pdf']);
+});
+
+test('a repeated export frees the earlier file before it prints', async () => {
+  await exportPages(1, {pdfPrinter: createFakePrinter(1)});
+  const onProgress = jest.fn(() =>
+    listCachedFiles(logbook).includes('test.pdf'),
+  );
+
+  await exportPages(1, {pdfPrinter: createFakePrinter(1), onProgress});
+
+  expect(onProgress).toHaveReturnedWith(false);
 });

@@ -2,7 +2,7 @@ import {sumBy} from '@/shared/lib/array';
 import type {Block} from './document';
 import {CONTENT_HEIGHT} from './theme';
 
-export interface PositionedBlock {
+interface PositionedBlock {
   block: Block;
   /** Measured from the top of the content area. */
   top: number;

@@ -11,7 +11,7 @@ import {useAction} from '@/shared/ui/useAction';
 import {getExportWarnings} from './exportWarnings';
 import {createReportDocument, type Report, type ReportContext} from './report';
 
-export type ExportState =
+type ExportState =
   | {status: 'idle'}
   | {status: 'printing'; progress: PrintProgress | null}
   | {status: 'ready'; file: PdfFile}

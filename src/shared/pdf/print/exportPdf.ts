@@ -17,16 +17,17 @@ export function exportPdf(
   task: PrintTask,
 ): Promise<PdfFile> {
   return runExclusive(async () => {
+    const path = task.fileStore.getTemporaryPath(
+      `${sanitizeBaseName(document.baseName)}.pdf`,
+    );
+    // Removed first, so that a repeated export needs no space for two copies.
+    await task.fileSystem.removePath(path);
+
     const plan = await planDocument(document, task.signal);
     const file =
       document.imageSettings === 'fitEmail'
         ? await writePdfForEmail(plan, task)
         : await writePdf(plan, document.imageSettings, task);
-
-    const path = task.fileStore.getTemporaryPath(
-      `${sanitizeBaseName(document.baseName)}.pdf`,
-    );
-    await task.fileSystem.removePath(path);
     await task.fileSystem.moveFile(file.path, path);
     return {...file, path};
   });

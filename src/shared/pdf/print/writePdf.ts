@@ -75,6 +75,7 @@ async function writeBatches(
     await flushBatch();
   }
   await writer.finishFile(plan.document, [...plan.bookmarksById.values()]);
+  throwIfAborted(task.signal);
 
   return {
     path,

@@ -29,14 +29,19 @@ export async function writePdfForEmail(
   task: PrintTask,
 ): Promise<PdfFile> {
   const paths = await listImagePaths(plan);
-  const candidates =
-    paths.length > MAX_FULL_SIZE_IMAGE_COUNT ? [] : CANDIDATE_SETTINGS;
+  if (paths.length > MAX_FULL_SIZE_IMAGE_COUNT) {
+    return writePdf(plan, COMPACT_IMAGE_SETTINGS, task);
+  }
+  const storedByteCount = await sumFileSizes(paths, task);
+  const stride = Math.ceil(paths.length / SAMPLE_COUNT);
+  const samplePaths = paths.filter((_, index) => index % stride === 0);
 
-  for (const settings of candidates) {
+  for (const settings of CANDIDATE_SETTINGS) {
     throwIfAborted(task.signal);
-    if (
-      (await estimateByteCount(paths, settings, task)) <= MAX_EMAIL_BYTE_COUNT
-    ) {
+    const ratio = settings
+      ? await measureSizeRatio(samplePaths, settings, task)
+      : 1;
+    if (ratio * storedByteCount <= MAX_EMAIL_BYTE_COUNT) {
       const file = await writePdf(plan, settings, task);
       if (file.byteCount <= MAX_EMAIL_BYTE_COUNT) {
         return file;
@@ -57,18 +62,12 @@ async function listImagePaths({document}: DocumentPlan): Promise<string[]> {
   return paths;
 }
 
-async function estimateByteCount(
+async function sumFileSizes(
   paths: readonly string[],
-  settings: ImageSettings | null,
-  task: PrintTask,
+  {fileSystem}: PrintTask,
 ): Promise<number> {
   const fileSizes = await Promise.all(
-    paths.map(path => task.fileSystem.getFileSize(path)),
+    paths.map(path => fileSystem.getFileSize(path)),
   );
-  const stride = Math.ceil(paths.length / SAMPLE_COUNT);
-  const samplePaths = paths.filter((_, index) => index % stride === 0);
-  const ratio = settings
-    ? await measureSizeRatio(samplePaths, settings, task)
-    : 1;
-  return ratio * sumBy(fileSizes, fileSize => fileSize ?? 0);
+  return sumBy(fileSizes, fileSize => fileSize ?? 0);
 }
