@@ -42,7 +42,7 @@ test('fails as notConfigured without a server URL', async () => {
 });
 
 test.each([
-  [{status: 404}, 'notFound'],
+  [{status: 404}, 'unavailable'],
   [{status: 429}, 'rateLimited'],
   [{status: 500}, 'unavailable'],
   [{status: 501}, 'notConfigured'],

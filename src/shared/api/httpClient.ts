@@ -5,8 +5,8 @@ import {ApiError, type ApiErrorKind} from './apiError';
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
+/** 404 is absent, because only the body tells the server's own 404 from a proxy's. */
 const ERROR_KIND_BY_STATUS = new Map<number | undefined, ApiErrorKind>([
-  [404, 'notFound'],
   [429, 'rateLimited'],
   [501, 'notConfigured'],
 ]);
