@@ -6,6 +6,9 @@ import {pathToFileURL} from 'node:url';
 import {promisify} from 'node:util';
 import {findChromiumPath} from './chromium';
 
+/** Chromium's sandbox does not start as root, which CI runs as. */
+const SANDBOX_FLAGS = process.getuid?.() === 0 ? ['--no-sandbox'] : [];
+
 /** Starts one Chromium process per call, so that callers have no browser to close. */
 export async function printWithChromium(html: string): Promise<Buffer> {
   const directory = await fs.mkdtemp(path.join(tmpdir(), 'platebook-print-'));
@@ -15,8 +18,7 @@ export async function printWithChromium(html: string): Promise<Buffer> {
     await fs.writeFile(htmlPath, html);
     await promisify(execFile)(findChromiumPath(), [
       '--headless',
-      // As in Playwright's defaults. The sandbox does not start as root, which CI runs as.
-      '--no-sandbox',
+      ...SANDBOX_FLAGS,
       '--disable-gpu',
       '--disable-background-networking',
       '--disable-component-update',
