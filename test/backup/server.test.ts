@@ -1,4 +1,6 @@
-import {fastify} from 'fastify';
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import type {AddressInfo} from 'node:net';
 import {type BackupApi, BackupFullError} from '@/shared/services/backupApi';
 import {
   BINARY_CONTENT_TYPE,
@@ -102,12 +104,12 @@ test('a refusal lists the missing children', async () => {
 test.each([200, 404])(
   'a Wi-Fi sign-in page with status %i is not taken for the server',
   async status => {
-    const portal = fastify().addHook('onRequest', async (_, reply) =>
-      reply.status(status).send('Sign in'),
+    const portal = createServer((_, response) =>
+      response.writeHead(status).end('Sign in'),
     );
-    const portalApi = connectBackupApi(
-      await portal.listen({host: '127.0.0.1', port: 0}),
-    );
+    await once(portal.listen(0, '127.0.0.1'), 'listening');
+    const {port} = portal.address() as AddressInfo;
+    const portalApi = connectBackupApi(`http://127.0.0.1:${port}`);
     const request = createRequest();
 
     const results = await Promise.allSettled([
@@ -115,7 +117,7 @@ test.each([200, 404])(
       portalApi.findMissingParts(request, [createName()]),
       putNewPart(portalApi, request),
     ]);
-    await portal.close();
+    portal.close();
 
     expect(results).toMatchObject(
       Array(3).fill({reason: {kind: 'unavailable'}}),

@@ -136,7 +136,6 @@ test('the old phone stops and asks, and can keep its log under a new code', asyn
   await phone.tapButton('Keep this phone’s log');
   await phone.tapButton('Get a new code');
   await expect(phone.getButton('Copy')).toBeVisible();
-  await expectAccessibleScreen(phone, 'restore-code');
   await phone.tapButton('Back');
 
   await expect(phone.getText('Up to date')).toBeVisible();
@@ -274,6 +273,7 @@ test('a shared backup counts once confirmed, and Jobs then asks the driver to ke
   await phone.openTab('Jobs');
 
   await phone.tapButton(/^Keep your new Restore Code safe/);
+  await expectAccessibleScreen(phone, 'restore-code');
   await phone.tapButton('Copy');
 
   await expect

@@ -7,7 +7,7 @@ export interface BackupRequest {
   signal?: AbortSignal;
 }
 
-export interface StoredHead {
+interface StoredHead {
   sealed: Uint8Array;
   etag: string;
 }

@@ -64,7 +64,7 @@ export async function removePendingCode(context: BackupContext): Promise<void> {
 }
 
 /** Stores the code and the settings of a restore whose rows have been swapped in. Idempotent. */
-export function completeRestore({
+function completeRestore({
   database,
   settingsStore,
   services: {secretStore},

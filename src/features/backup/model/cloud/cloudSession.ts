@@ -17,7 +17,7 @@ import {
 /** The wait before each retry of one call. The scheduler handles longer outages. */
 const RETRY_DELAYS_MS = [0, 250, 750, 2000];
 
-export interface CloudHead {
+interface CloudHead {
   head: Head;
   etag: string;
 }
