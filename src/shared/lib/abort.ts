@@ -7,3 +7,22 @@ export function throwIfAborted(signal: AbortSignal): void {
     throw new AbortError();
   }
 }
+
+/** Rejects as soon as `signal` aborts. A timer alone would not end, because Android pauses timers in the background. */
+export function waitUnlessAborted(
+  delayMs: number,
+  signal: AbortSignal,
+): Promise<void> {
+  return new Promise((resolve, reject) => {
+    throwIfAborted(signal);
+    const timer = setTimeout(() => {
+      signal.removeEventListener('abort', handleAbort);
+      resolve();
+    }, delayMs);
+    function handleAbort(): void {
+      clearTimeout(timer);
+      reject(new AbortError());
+    }
+    signal.addEventListener('abort', handleAbort);
+  });
+}

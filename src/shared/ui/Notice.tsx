@@ -4,7 +4,9 @@ import {Icon} from '@/components/ui/Icon';
 import {Pressable} from '@/components/ui/Pressable';
 import {Text} from '@/components/ui/Text';
 import {type Tone, TONE_STYLES} from '@/components/ui/theme/tokens';
+import {joinNonEmpty} from '@/shared/lib/text';
 import type {LabeledAction} from './labeledAction';
+import {LiveRegion} from './LiveRegion';
 import {TONE_ICONS} from './toneIcons';
 
 interface NoticeProps {
@@ -23,8 +25,8 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const {className, color} = TONE_STYLES[tone];
   return (
-    <View
-      aria-live="polite"
+    <LiveRegion
+      message={joinNonEmpty([title, message], '. ')}
       className={`flex-row gap-3 rounded-2xl p-4 ${className}`}>
       <Icon as={TONE_ICONS[tone]} color={color} />
       <View className="flex-1">
@@ -44,6 +46,6 @@ export function Notice({
           </Pressable>
         )}
       </View>
-    </View>
+    </LiveRegion>
   );
 }

@@ -63,6 +63,9 @@ export function Sheet({
       <View
         role="dialog"
         aria-modal
+        // React Native's View ignores `aria-modal`.
+        accessibilityViewIsModal
+        onAccessibilityEscape={() => sheetRef.current?.close()}
         aria-label={title}
         className="absolute inset-0">
         <BottomSheet

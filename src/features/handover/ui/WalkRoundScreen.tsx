@@ -13,6 +13,7 @@ import {
 import {useEvidence} from '@/entities/handover/model/useEvidence';
 import {PhotoCameraScreen} from '@/entities/photo/ui/PhotoCameraScreen';
 import type {ScreenProps} from '@/shared/lib/navigation';
+import {LiveRegion} from '@/shared/ui/LiveRegion';
 import {QueryView} from '@/shared/ui/QueryView';
 import type {RecordProps} from '../model/useChangeHandover';
 import {useWalkRound} from '../model/useWalkRound';
@@ -64,14 +65,15 @@ function WalkRoundCamera({
       maxPickCount={1}
       onEnqueued={markTaken}
       onStoreFailed={markMissing}>
-      <Text
-        aria-live="polite"
-        variant="item"
-        color="on-overlay"
-        maxFontSizeMultiplier={1.3}
-        className="py-1 text-center">
-        {SHOT_HINTS[shot]}
-      </Text>
+      <LiveRegion message={SHOT_HINTS[shot]}>
+        <Text
+          variant="item"
+          color="on-overlay"
+          maxFontSizeMultiplier={1.3}
+          className="py-1 text-center">
+          {SHOT_HINTS[shot]}
+        </Text>
+      </LiveRegion>
       <View
         role="radiogroup"
         aria-label="Next shot"

@@ -5,6 +5,7 @@ import {Spinner} from '@/components/ui/Spinner';
 import {Text} from '@/components/ui/Text';
 import {useScaledSize} from '@/components/ui/theme/useScaledSize';
 import type {ScanMode} from '@/entities/reading/model/readScan';
+import {LiveRegion} from '@/shared/ui/LiveRegion';
 import {Notice} from '@/shared/ui/Notice';
 import type {Scanner} from '../model/useScanner';
 
@@ -43,15 +44,15 @@ export function ScanPanel({
       className="max-h-[58%] rounded-t-3xl bg-surface pt-1"
       style={{paddingBottom: insets.bottom}}>
       <View className="min-h-12 flex-row items-center gap-2 px-4">
-        <Text
-          role="heading"
-          aria-live="polite"
-          variant="heading"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          className="flex-1">
-          {status.title}
-        </Text>
+        <LiveRegion message={status.title} className="flex-1">
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={1}
+            adjustsFontSizeToFit>
+            {status.title}
+          </Text>
+        </LiveRegion>
         {status.isBusy ? <Spinner /> : accessory}
       </View>
       <ScrollView style={{height}} contentContainerClassName="gap-2 px-4">

@@ -8,6 +8,7 @@ import {isInRange} from '@/shared/lib/dateRange';
 import {addDays} from '@/shared/lib/plainDate';
 import {useToday} from '@/shared/lib/useNow';
 import {ChoiceChips} from '@/shared/ui/ChoiceChips';
+import {LiveRegion} from '@/shared/ui/LiveRegion';
 import {
   formatPeriod,
   getPeriod,
@@ -42,9 +43,11 @@ export function PeriodPicker({
             onChange(getPeriod(period.unit, addDays(period.start, -1)))
           }
         />
-        <Text aria-live="polite" variant="value" className="flex-1 text-center">
-          {formatPeriod(period)}
-        </Text>
+        <LiveRegion message={formatPeriod(period)} className="flex-1">
+          <Text variant="value" className="text-center">
+            {formatPeriod(period)}
+          </Text>
+        </LiveRegion>
         <IconButton
           icon={ChevronRight}
           label="Next period"

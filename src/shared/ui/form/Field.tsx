@@ -3,6 +3,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {Icon} from '@/components/ui/Icon';
 import {Text} from '@/components/ui/Text';
+import {LiveRegion} from '../LiveRegion';
 
 interface FieldProps {
   /** Omitted when a section title already names the field. */
@@ -31,14 +32,14 @@ export function Field({
       ) : null}
       {children}
       {message ? (
-        <View role="alert" aria-live="polite" className="flex-row gap-1.5">
+        <LiveRegion role="alert" message={message} className="flex-row gap-1.5">
           <View className="pt-0.5">
             <Icon as={TriangleAlert} color={messageColor} size={15} />
           </View>
           <Text variant="caption" color={messageColor} className="flex-1">
             {message}
           </Text>
-        </View>
+        </LiveRegion>
       ) : null}
     </View>
   );

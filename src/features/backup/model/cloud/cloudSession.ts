@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import {ApiError, type ApiErrorKind} from '@/shared/api/apiError';
-import {throwIfAborted} from '@/shared/lib/abort';
+import {throwIfAborted, waitUnlessAborted} from '@/shared/lib/abort';
 import {chunkArray} from '@/shared/lib/array';
 import {MAX_MISSING_QUERY_COUNT, type Upload} from '@contract/backup';
 import type {BackupTask} from '../backupContext';
@@ -60,7 +60,7 @@ export function createCloudSession({
         // The link may be too slow to share.
         limit.concurrency = 1;
       }
-      await new Promise<void>(resolve => setTimeout(resolve, delayMs));
+      await waitUnlessAborted(delayMs, signal);
       return callWithRetry(call, retryCount + 1);
     }
   }
