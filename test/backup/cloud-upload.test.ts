@@ -177,3 +177,25 @@ test('a file that is missing from the phone does not block the backup', async ()
     await dumpLogRows(phone.database),
   );
 });
+
+test('a job created while the index is being built waits for the next run', async () => {
+  const phone = await openPhoneWithJob();
+  const {database} = phone;
+  const {query} = database;
+  const expectedRows = await dumpLogRows(database);
+  database.query = async (sql, params) => {
+    if (sql.includes('FROM backupGroups')) {
+      await insertJob(database);
+    }
+    return query(sql, params);
+  };
+
+  const restoreCode = await backUpToCloud(phone);
+
+  expect((await dumpCloudBackup(phone.uploads, restoreCode)).rows).toEqual(
+    expectedRows,
+  );
+  expect(
+    phone.backupManager.statusStore.getState().pendingJobCount,
+  ).toBeGreaterThan(0);
+});
