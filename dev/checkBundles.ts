@@ -32,6 +32,8 @@ function checkBundle(platform: string): void {
     '--entry-file=index.js',
     `--platform=${platform}`,
     '--dev=false',
+    // Metro's cache is shared between checkouts, and its entries contain absolute paths.
+    '--reset-cache',
     // As in Gradle's and Xcode's Hermes builds.
     '--minify=false',
     `--bundle-output=${bundlePath}`,
