@@ -1,6 +1,10 @@
 import {compactIdentifier} from './identifier';
 
 export const VIN_LENGTH = 17;
+/** A VIN never has I, O or Q. */
+export const VIN_ALPHABET = '0123456789ABCDEFGHJKLMNPRSTUVWXYZ';
+
+const VIN_PATTERN = new RegExp(`^[${VIN_ALPHABET}]{${VIN_LENGTH}}$`);
 
 /**
  * Returns the stored form (upper case, no spaces), or null if `text` is invalid.
@@ -8,7 +12,5 @@ export const VIN_LENGTH = 17;
  */
 export function parseVin(text: string): string | null {
   const vin = compactIdentifier(text);
-  return vin.length === VIN_LENGTH && /^[A-HJ-NPR-Z0-9]+$/.test(vin)
-    ? vin
-    : null;
+  return VIN_PATTERN.test(vin) ? vin : null;
 }
