@@ -142,3 +142,29 @@ test("ignores the dealer's postcode on a number plate", () => {
     ),
   ).toEqual({reg: 'FW69GSG'});
 });
+
+test('takes two addresses without headings above the vehicle as the route', () => {
+  const reading = readRows([
+    '20 Wharf Avenue, G51 9ZX',
+    '124 Gorse Lane, OX25 3TQ',
+    'Reg: AB12 CDE',
+  ]);
+
+  expect(getBestValues(reading)).toMatchObject({
+    pickupPostcode: 'G51 9ZX',
+    dropoffPostcode: 'OX25 3TQ',
+  });
+});
+
+test('reads the whole of a registration with a misplaced space', () => {
+  expect(getBestValues(readRows(['Reg:    DVO9R HT']))).toEqual({
+    reg: 'DV09RHT',
+  });
+});
+
+test('offers the current registration that a prefix one may be a misreading of', () => {
+  expect(readRows(['Reg: F623 UAK']).reg?.map(({value}) => value)).toEqual([
+    'F623UAK',
+    'FG23UAK',
+  ]);
+});

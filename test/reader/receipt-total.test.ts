@@ -33,6 +33,15 @@ test.each([
   ['VAT', ['TOTAL EX VAT      10.33', 'TOTAL INC VAT     12.40']],
   ['a settled balance', ['TOTAL          12.40', 'BALANCE DUE     0.00']],
   ['the label above', ['EXPIRY      FEE PAID', '18.08       £12.40']],
+  ['a misread label', ['Tofal including VAT     12.40']],
+  [
+    'savings without a space',
+    ['TOTAL     12.40', 'TOTALSAVINGSTODAY     19.80'],
+  ],
+  [
+    'a lost label after a subtotal and VAT',
+    ['SUBTOTAL     10.33', 'VAT           2.07', 'T L          12.40'],
+  ],
   ['look-alike characters', ['T0TAL     £l2. 4O']],
 ])('reads the amount paid on a receipt with %s', (_, rows) => {
   expect(readRows(rows, 'receipt').costPence?.[0]?.value).toBe(1240);
@@ -51,6 +60,7 @@ test.each([
 test.each([
   'SUBTOTAL   12.40',
   'TOTAL LITRES   42.17',
+  'TOTAL EX VAT   10.33',
   'TOTALVAT   2.07',
   'PRICE   £1.479/L',
   'PAID   08.01.27',
@@ -66,6 +76,33 @@ test('is not confident of a total that the other amounts do not confirm', () => 
   );
 
   expect(costPence?.[0]?.confidence).toBeLessThan(HIGH_CONFIDENCE);
+});
+
+test('ranks the amount that net plus VAT confirms above a total with one misread digit', () => {
+  const {costPence} = readRows(
+    ['TICKET   2.70', 'TOTAL    2.78', 'NET      2.25', 'VAT      0.45'],
+    'receipt',
+  );
+
+  expect(costPence?.map(({value}) => value)).toEqual([270, 278]);
+});
+
+test('a payment whose excess is returned as change is not a rounded total', () => {
+  const {costPence} = readRows(
+    ['TOTAL     9.99', 'PAID     10.00', 'CHANGE    0.01'],
+    'receipt',
+  );
+
+  expect(costPence?.map(({value}) => value)).toEqual([999, 1000]);
+});
+
+test('finds no total in a column of item prices', () => {
+  expect(
+    readRows(
+      ['Item      Price', 'Coffee     3.10', 'Panini     4.50'],
+      'receipt',
+    ),
+  ).toEqual({});
 });
 
 test('lists the distinct positive amounts, largest first', () => {

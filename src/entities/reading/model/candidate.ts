@@ -44,3 +44,6 @@ export type Reading = {[Field in ReadingField]?: Candidate<Field>[]};
 
 /** A candidate below this confidence is marked for the driver to check. */
 export const HIGH_CONFIDENCE = 0.9;
+
+/** Per field. */
+export const MAX_CANDIDATE_COUNT = 4;

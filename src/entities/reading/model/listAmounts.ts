@@ -1,7 +1,7 @@
 import {dedupeBy} from '@/shared/lib/array';
 import type {TextLine} from '@/shared/services/textRecognizer';
 import type {Candidate} from './candidate';
-import {findPageAmounts} from './labels/labeledAmounts';
+import {findPageAmounts} from './labels/amountPage';
 import {layOutLines} from './layout/layOutLines';
 import {getSpanBox} from './layout/span';
 

@@ -1,7 +1,12 @@
 import type {Address} from '@/entities/address/model/address';
 import {sumBy} from '@/shared/lib/array';
 import type {BoundingBox} from '@/shared/services/textRecognizer';
-import type {Reading, ReadingField, ReadingValues} from './candidate';
+import {
+  MAX_CANDIDATE_COUNT,
+  type Reading,
+  type ReadingField,
+  type ReadingValues,
+} from './candidate';
 import {getSpanBox, type ValueSpan} from './layout/span';
 
 /** One occurrence of a possible value of a field. */
@@ -28,7 +33,6 @@ export const DOUBTFUL_LEGIBILITY = 0.85;
 /** Nothing is offered for a field unless its best value has these odds. */
 export const MIN_OFFER_ODDS = 0.5;
 const MIN_RUNNER_UP_ODDS = 0.25;
-const MAX_CANDIDATE_COUNT = 4;
 
 /** Sums the odds of equal values, and gives each value its share of all odds as confidence. Best first. */
 export function rankValues<Value>(

@@ -1,4 +1,5 @@
 import {addDays, addMonths, type PlainDate} from '@/shared/lib/plainDate';
+import {joinAlternatives} from './pattern';
 import {findMatches, type TextMatch} from './textMatch';
 
 const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(
@@ -8,16 +9,16 @@ export const MONTH_NAME_SOURCE =
   '(jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)(?![a-z])';
 /** Not the hour of a time or the pounds of an amount. */
 const YEAR = String.raw`(20\d\d|\d\d)(?!\d|[:.]\d| ?[ap]m)`;
-const DATE_PATTERN = new RegExp(
-  String.raw`(?<!\d|\d[/.])(?:${[
-    String.raw`(20\d\d)-(\d\d)-(\d\d)`,
-    String.raw`(\d\d?) ?[/.-] ?(\d\d?) ?[/.-] ?${YEAR}`,
-    String.raw`(\d\d?)(?:st|nd|rd|th)?(?: of)?[ /-]?${MONTH_NAME_SOURCE}(?:,?[ /-]?${YEAR})?`,
-    String.raw`(\d\d?)/(\d\d)(?![\d/])`,
-    String.raw`\b${MONTH_NAME_SOURCE} (\d\d?)(?:st|nd|rd|th)?,? (20\d\d)`,
-  ].join('|')})`,
-  'gi',
+export const DAY_SOURCE = String.raw`(\d\d?)(?:st|nd|rd|th)?`;
+const SEPARATOR = ' ?[/.-] ?';
+const DATE = joinAlternatives(
+  String.raw`(20\d\d)-(\d\d)-(\d\d)`, // 2027-01-14
+  String.raw`(\d\d?)${SEPARATOR}(\d\d?)${SEPARATOR}${YEAR}`, // 14/01/27
+  `${DAY_SOURCE}(?: of)?[ /-]?${MONTH_NAME_SOURCE}(?:,?[ /-]?${YEAR})?`, // 14th Jan 2027
+  String.raw`(\d\d?)/(\d\d)(?![\d/])`, // 14/01
+  String.raw`\b${MONTH_NAME_SOURCE} ${DAY_SOURCE},? (20\d\d)`, // January 14, 2027
 );
+const DATE_PATTERN = new RegExp(String.raw`(?<!\d|\d[/.])${DATE}`, 'gi');
 const HALF_YEAR_MONTH_COUNT = 6;
 
 /** Finds dates, reading figures day first. A date without a year is the one nearest to `nearbyDate`. */

@@ -4,7 +4,13 @@ import {
   getMonthStart,
   type PlainDate,
 } from '@/shared/lib/plainDate';
-import {createDate, findDates, MONTH_NAME_SOURCE, parseMonth} from './date';
+import {
+  createDate,
+  DAY_SOURCE,
+  findDates,
+  MONTH_NAME_SOURCE,
+  parseMonth,
+} from './date';
 
 /** Both dates are inclusive. */
 export interface PayPeriod {
@@ -17,6 +23,9 @@ const WEEKDAY = String.raw`(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? ?)?`;
 const CONNECTOR = String.raw` ?(?:[-–—~]+|to:?|until) ?${WEEKDAY}`;
 const DATE_PREFIX_PATTERN = new RegExp(`^${WEEKDAY}$`, 'i');
 const CONNECTOR_PATTERN = new RegExp(`${CONNECTOR}$`, 'i');
+const TRAILING_DAY_PATTERN = new RegExp(String.raw`\b${DAY_SOURCE}$`);
+/** A number from 1 to 53 that does not start a date or an amount. */
+const TAX_WEEK_PATTERN = /^(?:5[0-3]|[1-4]\d|0?[1-9])(?![\d/.])/;
 const MONTH_PATTERN = new RegExp(
   String.raw`^${MONTH_NAME_SOURCE}[ -]?(20\d\d)`,
   'i',
@@ -40,7 +49,7 @@ export function parseRange(
   for (const {value: end, start: index} of findDates(text, nearbyDate)) {
     const connector = CONNECTOR_PATTERN.exec(text.slice(0, index));
     const startText = text.slice(0, connector?.index ?? 0);
-    const day = /\b(\d\d?)(?:st|nd|rd|th)?$/.exec(startText)?.[1];
+    const day = TRAILING_DAY_PATTERN.exec(startText)?.[1];
     const start =
       findDates(startText, end).find(date => date.end === startText.length)
         ?.value ??
@@ -63,9 +72,7 @@ export function parseTaxWeek(
   text: string,
   statementDate: PlainDate,
 ): PayPeriod | undefined {
-  const weekNumber = Number(
-    /^(?:5[0-3]|[1-4]\d|0?[1-9])(?![\d/.])/.exec(text)?.[0],
-  );
+  const weekNumber = Number(TAX_WEEK_PATTERN.exec(text)?.[0]);
   const year = Number(statementDate.slice(0, 4));
   return weekNumber
     ? [year, year - 1, year - 2]

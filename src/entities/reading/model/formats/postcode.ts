@@ -1,37 +1,37 @@
-import {parsePostcode} from '@contract/postcode';
+import {parsePostcode, POSTCODE_ALPHABETS} from '@contract/postcode';
 import {
   compactRecognizedText,
   createShape,
   DIGITS,
-  excludeLetters,
   type FormatMatch,
   LETTERS,
   rankMatches,
   repairToShape,
 } from './shape';
+import {createWordSet} from './wordSet';
+
+/** Without the space. */
+export const MIN_POSTCODE_LENGTH = 5;
+export const MAX_POSTCODE_LENGTH = 7;
 
 const ALPHABETS = {
   '9': DIGITS,
   L: LETTERS,
-  /** The first and second letters of an area. */
-  F: excludeLetters('QVX'),
-  S: excludeLetters('IJZ'),
-  /** Inward letters. */
-  I: excludeLetters('CIKMOV'),
+  F: POSTCODE_ALPHABETS.firstAreaLetter,
+  S: POSTCODE_ALPHABETS.secondAreaLetter,
+  I: POSTCODE_ALPHABETS.inwardLetter,
 };
 const SHAPES = ['F9', 'F99', 'FS9', 'FS99', 'F9L', 'FS9L'].map(outward =>
   createShape(`${outward}9II`, ALPHABETS),
 );
 
 /** The areas of the UK and the Crown Dependencies. */
-const AREAS = new Set(
-  `AB AL B BA BB BD BH BL BN BR BS BT CA CB CF CH CM CO CR CT CV CW DA DD DE DG DH DL DN DT DY
+const AREAS = createWordSet(`
+  AB AL B BA BB BD BH BL BN BR BS BT CA CB CF CH CM CO CR CT CV CW DA DD DE DG DH DL DN DT DY
   E EC EH EN EX FK FY G GL GU GY HA HD HG HP HR HS HU HX IG IM IP IV JE KA KT KW KY L LA LD LE
   LL LN LS LU M ME MK ML N NE NG NN NP NR NW OL OX PA PE PH PL PO PR RG RH RM S SA SE SG SK SL
-  SM SN SO SP SR SS ST SW SY TA TD TF TN TQ TR TS TW UB W WA WC WD WF WN WR WS WV YO ZE`.split(
-    /\s+/,
-  ),
-);
+  SM SN SO SP SR SS ST SW SY TA TD TF TN TQ TR TS TW UB W WA WC WD WF WN WR WS WV YO ZE
+`);
 /** Only central London has districts that end in a letter. */
 const LETTERED_DISTRICT_PATTERN =
   /^(?:EC[1-4]|WC[12]|(?:SW|W|E|N|NW|SE)1)[A-Z] /;

@@ -3,7 +3,6 @@ import {
   compactRecognizedText,
   createShape,
   DIGITS,
-  excludeLetters,
   type FormatMatch,
   LETTERS,
   rankMatches,
@@ -24,10 +23,12 @@ const ALPHABETS = {
   N: 'IZ',
 };
 
+export const MAX_UK_REGISTRATION_LENGTH = 7;
+
 const CURRENT_SHAPE = createShape('AA99RRR', ALPHABETS);
 const OLDER_FORMATS = [
   // Prefix and suffix
-  {plausibility: 0.55, templates: 'Y1AAA Y19AAA Y199AAA AAA1Y AAA19Y AAA199Y'},
+  {plausibility: 0.42, templates: 'Y1AAA Y19AAA Y199AAA AAA1Y AAA19Y AAA199Y'},
   // Northern Ireland
   {plausibility: 0.4, templates: 'LNL1999 LLN1999'},
   {
@@ -83,6 +84,19 @@ export function scoreRegistration(reg: string, today: PlainDate): number {
   return matches.find(match => match.value === reg)?.plausibility ?? 0;
 }
 
+/** Whether `reg` has the shape that is issued since 2001, such as AB12CDE. */
+export function hasCurrentShape(reg: string): boolean {
+  return /^[A-Z]{2}\d\d[A-Z]{3}$/.test(reg);
+}
+
+/** Whether `reg` is in the current format, with letters and an age identifier that DVLA issues. */
+export function isCurrentRegistration(reg: string, today: PlainDate): boolean {
+  return (
+    hasCurrentShape(reg) &&
+    scoreRegistration(reg, today) > UNISSUED_PLAUSIBILITY
+  );
+}
+
 /** The age identifier is the two-digit year from March, and that plus 50 from September. */
 function scoreAgeIdentifier(ageIdentifier: number, today: PlainDate): number {
   const releaseMonth =
@@ -104,4 +118,8 @@ function scoreAgeIdentifier(ageIdentifier: number, today: PlainDate): number {
 
 function countMonths(year: number, month: number): number {
   return year * 12 + month;
+}
+
+function excludeLetters(excludedLetters: string): string {
+  return LETTERS.replace(new RegExp(`[${excludedLetters}]`, 'g'), '');
 }

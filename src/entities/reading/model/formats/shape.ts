@@ -60,10 +60,6 @@ interface Shape {
   repairablePattern: RegExp;
 }
 
-export function excludeLetters(excludedLetters: string): string {
-  return LETTERS.replace(new RegExp(`[${excludedLetters}]`, 'g'), '');
-}
-
 /** Each character of `template` is a key of `alphabetsBySymbol`. */
 export function createShape(
   template: string,

@@ -22,3 +22,11 @@ export function findMatches<Value>(
   }
   return matches;
 }
+
+/** Returns the text of each match of the global `pattern`. */
+export function findSubstrings(
+  text: string,
+  pattern: RegExp,
+): TextMatch<string>[] {
+  return findMatches(text, pattern, match => match[0]);
+}

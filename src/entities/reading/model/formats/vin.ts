@@ -1,8 +1,8 @@
+import {VIN_ALPHABET} from '@contract/vin';
 import {
   compactRecognizedText,
   createShape,
   DIGITS,
-  excludeLetters,
   type FormatMatch,
   rankMatches,
   type Repair,
@@ -14,7 +14,6 @@ import {
   MANUFACTURER_IDENTIFIERS,
 } from './vinManufacturers';
 
-const VIN_ALPHABET = DIGITS + excludeLetters('IOQ');
 /** The last four characters are always digits. */
 const VIN_SHAPE = createShape('VVVVVVVVVVVVV9999', {
   V: VIN_ALPHABET,
@@ -23,6 +22,7 @@ const VIN_SHAPE = createShape('VVVVVVVVVVVVV9999', {
 
 const MANUFACTURER_LENGTH = 3;
 const CHECK_DIGIT_INDEX = 8;
+const CHECK_CHARACTERS = `${DIGITS}X`;
 const CHECK_WEIGHTS = [8, 7, 6, 5, 4, 3, 2, 10, 0, 9, 8, 7, 6, 5, 4, 3, 2];
 /** The numeric value of a character is its index here, modulo 10. */
 const TRANSLITERATION = '0123456789.ABCDEFGH..JKLMN.P.R..STUVWXYZ';
@@ -42,20 +42,23 @@ export function matchVin(text: string): FormatMatch[] {
   return rankMatches(
     repairToShape(compactRecognizedText(text), VIN_SHAPE)
       .map(repairFiller)
-      .flatMap(repair => {
-        const match = createMatch(repair);
-        const alternatives = CHECK_WEIGHTS.flatMap((_, index) =>
-          replaceCharacter(
-            repair,
-            index,
-            index < MANUFACTURER_LENGTH ? VIN_ALPHABET : DIGITS,
-          ),
-        )
-          .map(createMatch)
-          .filter(({plausibility}) => plausibility > match.plausibility);
-        return [match, ...alternatives];
-      }),
+      .map(createMatch)
+      .flatMap(match => [match, ...listBetterVariants(match)]),
   );
+}
+
+/** Lists the VINs that differ in one look-alike and are more plausible, because of their maker or check digit. */
+function listBetterVariants(match: FormatMatch): FormatMatch[] {
+  return [...match.value]
+    .flatMap((_, index) =>
+      replaceCharacter(
+        match,
+        index,
+        index < MANUFACTURER_LENGTH ? VIN_ALPHABET : DIGITS,
+      ),
+    )
+    .map(createMatch)
+    .filter(({plausibility}) => plausibility > match.plausibility);
 }
 
 /** Returns the plausibility of a valid VIN, which is 1 for a known maker with a matching check digit. */
@@ -79,7 +82,9 @@ export function hasValidCheckDigit(vin: string): boolean {
       total + weight * (TRANSLITERATION.indexOf(vin.charAt(index)) % 10),
     0,
   );
-  return vin[CHECK_DIGIT_INDEX] === `${DIGITS}X`[sum % 11];
+  return (
+    vin[CHECK_DIGIT_INDEX] === CHECK_CHARACTERS[sum % CHECK_CHARACTERS.length]
+  );
 }
 
 function repairFiller(repair: Repair): Repair {

@@ -1,6 +1,8 @@
+import {createWordSet} from './wordSet';
+
 /** World manufacturer identifiers (the first three characters of a VIN) that are common on UK roads. */
-export const MANUFACTURER_IDENTIFIERS = new Set(
-  `1C4 1FA 1FM 1FT 1G1 1HG 1J4 2HG 3FA 3MZ 3VW 4JG 4US 5UX 5YJ 5YM 7SA
+export const MANUFACTURER_IDENTIFIERS = createWordSet(`
+  1C4 1FA 1FM 1FT 1G1 1HG 1J4 2HG 3FA 3MZ 3VW 4JG 4US 5UX 5YJ 5YM 7SA
   6FP AAV ADM AFA AHT
   JA3 JAA JF1 JF2 JH2 JHL JHM JKA JM1 JMB JMZ JN1 JN8 JS1 JSA JT1 JTD JTE JTH JTJ JTM JTN JYA
   KL1 KMF KMH KMT KNA KNC KND KNE KPA KPT
@@ -13,8 +15,8 @@ export const MANUFACTURER_IDENTIFIERS = new Set(
   W0L W0V W1A W1K W1N W1T W1V WA1 WAP WAU WBA WBS WBX WBY WB1 WDB WDC WDD WDF WF0 WJM
   WMA WME WMW WMX WMZ WP0 WP1 WUA WV1 WV2 WV3 WV4 WVG WVW
   XLR XMC XP7 YAR YS2 YS3 YSM YV1 YV2 YV4
-  ZAC ZAM ZAR ZCF ZDM ZFA ZFF ZHW ZLA ZN6`.split(/\s+/),
-);
+  ZAC ZAM ZAR ZCF ZDM ZFA ZFF ZHW ZLA ZN6
+`);
 
 /** North American and Chinese builds, BMW, MINI and Jaguar Land Rover normally have a check digit. */
 export const CHECK_DIGIT_MANUFACTURER_PATTERN = /^(?:[1-5L]|WB|WM[WZ]|SA[DJL])/;

@@ -1,14 +1,26 @@
 import {type Address, createAddress} from '@/entities/address/model/address';
 import {TEXT_LIMITS} from '@/shared/lib/textLimits';
+import {STREET_TYPE} from '../formats/street';
 
-const PREMISES_PATTERN = /^(?:\d|(?:unit|flat|plot|suite)(?![a-z]{2}))/i;
-const STREET_PATTERN =
-  /(?:road|street|lane|drive|avenue|close|\b(?:rd|way|ave|estate|park))$/i;
+/** A number that does not start a code such as 8U75. */
+const HOUSE_NUMBER_PATTERN = /^\d+(?![a-z]{0,2}\d)/i;
+const SUBDIVISION_PATTERN = /^(?:unit|flat|plot|suite)(?![a-z]{2})/i;
+const STREET_PATTERN = new RegExp(
+  String.raw`(?:${STREET_TYPE}|\b(?:rd|way|ave|estate|park))$`,
+  'i',
+);
 const BUSINESS_PATTERN =
   /\b(?:ltd|limited|plc|motors?|autos?|cars?|group|centre|compound|auctions?|garage|sales|commercials|depot)$/i;
-/** A time, a phone number, a registration, an e-mail address or the label of the postcode. */
-const NON_ADDRESS_PATTERN =
-  /\d:\d|\d[ap]m\b|\d{5}|[A-Z]{2}\d\d ?[A-Z]{3}|[@·]|^(?:Post ?[Cc]ode|POST ?CODE)$/;
+const NON_ADDRESS_PATTERNS = [
+  /\d:\d|\d[ap]m\b/, // time
+  /\d{5}/, // phone number
+  /[A-Z]{2}\d\d ?[A-Z]{3}/, // registration
+  /[@·]/, // e-mail address, or a list of details
+  /^post ?code$/i, // label
+];
+/** Includes the dotted or ruled lines of a form. */
+const PART_SEPARATOR_PATTERN = /[,;]| [-–] |\.\.|__/;
+const TRIMMED_PART_PATTERN = /\w(?:.*[\w)])?/;
 /** A line this long that has a comma is running text, so its end need not be the end of a part. */
 const MIN_WRAPPED_LINE_LENGTH = 30;
 
@@ -34,7 +46,7 @@ export function parseAddressParts(text: string): Address {
     part =>
       part.length > 1 &&
       part.length <= TEXT_LIMITS.name &&
-      !NON_ADDRESS_PATTERN.test(part),
+      !NON_ADDRESS_PATTERNS.some(pattern => pattern.test(part)),
   );
   const [firstPart = ''] = parts;
   const hasName =
@@ -53,10 +65,12 @@ export function parseAddressParts(text: string): Address {
 
 function splitParts(text: string): string[] {
   return text
-    .split(/[,;]| [-–] |\.\.|__/)
-    .map(part => /\w(?:.*[\w)])?/.exec(part)?.[0] ?? '');
+    .split(PART_SEPARATOR_PATTERN)
+    .map(part => TRIMMED_PART_PATTERN.exec(part)?.[0] ?? '');
 }
 
 function isStreetPart(part: string): boolean {
-  return PREMISES_PATTERN.test(part) || STREET_PATTERN.test(part);
+  return [HOUSE_NUMBER_PATTERN, SUBDIVISION_PATTERN, STREET_PATTERN].some(
+    pattern => pattern.test(part),
+  );
 }

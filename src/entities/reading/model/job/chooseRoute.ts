@@ -11,7 +11,11 @@ const MIN_INFERRED_VALIDITY = 0.5;
 const MAX_COLUMN_OFFSET = 4;
 
 /** Assigns the roles by the headings. A role without one goes to the first address that is left. */
-export function chooseRoute(page: JobPage, stops: readonly Stop[]): Route {
+export function chooseRoute(
+  page: JobPage,
+  stops: readonly Stop[],
+  hasJobField: boolean,
+): Route {
   const {pickup, dropoff} = chooseByHeadings(stops);
   const spareStops = stops.filter(
     stop =>
@@ -20,20 +24,40 @@ export function chooseRoute(page: JobPage, stops: readonly Stop[]): Route {
       stop.value !== pickup?.value &&
       stop.value !== dropoff?.value,
   );
-  const [first, ...laterStops] = spareStops.filter(stop => !stop.isLetterhead);
+  const bodyStops = spareStops.filter(stop => !stop.isLetterhead);
+  const [first] = bodyStops;
   const issuer = isIssuedAtPickup(page)
     ? spareStops.find(stop => stop.isLetterhead)
     : undefined;
   if (pickup ?? dropoff) {
     return {pickup: pickup ?? first ?? issuer, dropoff: dropoff ?? first};
   }
-  const second = laterStops.find(stop => stop.value !== first?.value);
-  if (first && second) {
-    return isInLeftColumn(second, first)
-      ? {pickup: second, dropoff: first}
-      : {pickup: first, dropoff: second};
+  if (issuer && bodyStops.length === 1) {
+    return {pickup: issuer, dropoff: first};
   }
-  return issuer && first ? {pickup: issuer, dropoff: first} : {};
+  // A page has one letterhead, so two addresses above its fields are the route.
+  return chooseByPosition(
+    first ? bodyStops : spareStops.slice(-2),
+    hasJobField,
+  );
+}
+
+/** Takes the first two different addresses, left to right or else top to bottom. */
+function chooseByPosition(
+  [first, ...laterStops]: readonly Stop[],
+  hasJobField: boolean,
+): Route {
+  const second = laterStops.find(stop => stop.value !== first?.value);
+  if (!first || !second) {
+    return {};
+  }
+  if (getRowDistance(first.cell, second.cell) > MAX_COLUMN_OFFSET) {
+    // Without a vehicle or a code, these are the sender and the recipient of a letter.
+    return hasJobField ? {pickup: first, dropoff: second} : {};
+  }
+  return second.cell.right < first.cell.left
+    ? {pickup: second, dropoff: first}
+    : {pickup: first, dropoff: second};
 }
 
 /** Returns the pair of different stops with the best headings. */
@@ -61,11 +85,4 @@ function scoreRoute({pickup, dropoff}: Route): number {
 
 function getOdds(stop: Stop | undefined, role: Role): number {
   return stop ? stop.odds[role] * stop.validity : 0;
-}
-
-function isInLeftColumn(stop: Stop, other: Stop): boolean {
-  return (
-    stop.cell.right < other.cell.left &&
-    getRowDistance(stop.cell, other.cell) <= MAX_COLUMN_OFFSET
-  );
 }

@@ -1,10 +1,10 @@
 import {
-  hasAmbiguousCharacter,
+  mayContinueCode,
   normalizeCode,
   parseLeadingCode,
-  repairCode,
 } from '../formats/code';
-import {filterLabels} from '../labels/labeledPage';
+import {hasAmbiguousCharacter, repairCode} from '../formats/repairCode';
+import {filterLabels, type Label} from '../labels/labeledPage';
 import {findLabeledValues} from '../labels/valueSlots';
 import {findNextLine} from '../layout/neighbors';
 import {
@@ -15,6 +15,7 @@ import {
 } from '../layout/span';
 import {DOUBTFUL_LEGIBILITY, type Evidence, FULL_LEGIBILITY} from '../ranking';
 import type {JobPage} from './jobVocabulary';
+import {findUnlabeledJobNumber} from './unlabeledCode';
 
 type Codes = Record<'jobNumber' | 'authCode', Evidence<string>[]>;
 
@@ -25,17 +26,43 @@ interface CodeContext {
   isRecognized: boolean;
 }
 
-/** The first unlabeled cell of this form may be the job number. */
-const JOB_NUMBER_PATTERN =
-  /^(?:[A-Z]{1,4}[-/]?\d[\d/-]{3,9}|[1-9]\d{5,7}(?:-\d)?)$/;
+interface LabeledCode extends ValueSpan<string> {
+  label: Label;
+  odds: number;
+}
+
 const UNLABELED_ODDS = 0.6;
 
-/** Finds the job numbers and authorisation codes. Each code goes to its best label only. */
+/** Finds the job numbers and authorisation codes. */
 export function findCodes(
   page: JobPage,
   {identifiers, isRecognized}: CodeContext,
 ): Codes {
-  const captions = page.labels.filter(({cell, end}) => cell.text[end] === ':');
+  const labeledCodes = findLabeledCodes(page, identifiers);
+  const codes = keepBestLabels(labeledCodes);
+  const listEvidence = (kind: keyof Codes): Evidence<string>[] =>
+    codes
+      .filter(({label}) => label.kind === kind)
+      .map(code => createEvidence(code, code.odds, isRecognized));
+
+  const jobNumber = listEvidence('jobNumber');
+  const unlabeledCode =
+    jobNumber.every(({odds}) => odds < UNLABELED_ODDS) &&
+    findUnlabeledJobNumber(page, [...identifiers, ...labeledCodes]);
+  if (unlabeledCode) {
+    jobNumber.push(createEvidence(unlabeledCode, UNLABELED_ODDS, isRecognized));
+  }
+  return {jobNumber, authCode: listEvidence('authCode')};
+}
+
+/** Includes the codes of other fields, such as a stock number. A code ends at an identifier or the next caption. */
+function findLabeledCodes(
+  page: JobPage,
+  identifiers: readonly Span[],
+): LabeledCode[] {
+  const captions = page.labels.filter(({cell, end}) =>
+    /^(?::|\.\.)/.test(cell.text.slice(end)),
+  );
   const getTerminators = indexByCell([...identifiers, ...captions]);
 
   function parseSlot({cell, start}: Span): ValueSpan<string> | undefined {
@@ -55,43 +82,26 @@ export function findCodes(
       : {cell, start, end: Math.min(end, start + value.length), value};
   }
 
-  const codes = findLabeledValues(
+  return findLabeledValues(
     page,
     filterLabels(page, 'jobNumber', 'authCode', 'other'),
     parseSlot,
   ).map(({label, value, odds}) => ({...value, label, odds}));
+}
+
+/** Gives each code to its best label only. */
+function keepBestLabels(codes: readonly LabeledCode[]): LabeledCode[] {
   const getCodes = indexByCell(codes);
-
-  function listEvidence(kind: keyof Codes): Evidence<string>[] {
-    return codes
-      .filter(({label, cell, start, odds}) => {
-        const hasBetterLabel = getCodes(cell).some(
-          other => other.start === start && other.odds > odds,
-        );
-        // In "Ref: JOB-1234", JOB is a part of the code.
-        const isLabelInCode = getCodes(label.cell).some(other =>
-          doSpansOverlap(other, label),
-        );
-        return label.kind === kind && !hasBetterLabel && !isLabelInCode;
-      })
-      .map(code => createEvidence(code, code.odds, isRecognized));
-  }
-
-  const jobNumber = listEvidence('jobNumber');
-  const cell = page.cells.find(
-    other =>
-      JOB_NUMBER_PATTERN.test(other.text) && getCodes(other).length === 0,
-  );
-  if (cell && jobNumber.every(({odds}) => odds < UNLABELED_ODDS)) {
-    jobNumber.push(
-      createEvidence(
-        {cell, start: 0, end: cell.text.length, value: cell.text},
-        UNLABELED_ODDS,
-        isRecognized,
-      ),
+  return codes.filter(({label, cell, start, odds}) => {
+    const hasBetterLabel = getCodes(cell).some(
+      other => other.start === start && other.odds > odds,
     );
-  }
-  return {jobNumber, authCode: listEvidence('authCode')};
+    // In "Ref: JOB-1234", JOB is a part of the code.
+    const isLabelInCode = getCodes(label.cell).some(other =>
+      doSpansOverlap(other, label),
+    );
+    return !hasBetterLabel && !isLabelInCode;
+  });
 }
 
 function createEvidence(
@@ -103,7 +113,10 @@ function createEvidence(
     ? repairCode(code.value)
     : normalizeCode(code.value);
   const isDoubtful =
-    isRecognized && (value !== code.value || hasAmbiguousCharacter(value));
+    isRecognized &&
+    (value !== code.value ||
+      hasAmbiguousCharacter(value) ||
+      mayContinueCode(code.cell.text.slice(code.end)));
   return {
     ...code,
     value,

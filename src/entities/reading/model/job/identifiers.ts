@@ -4,27 +4,41 @@ import {
   MIN_REGISTRATION_LENGTH,
 } from '@contract/registration';
 import {VIN_LENGTH} from '@contract/vin';
-import {matchPostcode} from '../formats/postcode';
-import {matchRegistration} from '../formats/registration';
+import {
+  matchPostcode,
+  MAX_POSTCODE_LENGTH,
+  MIN_POSTCODE_LENGTH,
+} from '../formats/postcode';
+import {
+  matchRegistration,
+  MAX_UK_REGISTRATION_LENGTH,
+} from '../formats/registration';
 import {matchVin} from '../formats/vin';
 import {findOccurrences} from './findOccurrences';
 import {getQuality, type Occurrence} from './occurrence';
 import type {SearchText} from './searchText';
 
-export const MAX_UK_REGISTRATION_LENGTH = 7;
-const MIN_POSTCODE_LENGTH = 5;
-const MAX_POSTCODE_LENGTH = 7;
 const MIN_POSTCODE_QUALITY = 0.015;
 const MISPLACED_SPACE_SCORE = 0.12;
 /** A VIN is sometimes printed in groups, and its wide letter spacing is often recognized as spaces. */
 const VIN_SPACE_SCORE = 0.6;
 const MIN_VIN_SPACING_SCORE = 0.1;
 
-// A text needs letters and digits, unless its capitals have the layout of the identifier.
-const REGISTRATION_FILTER =
-  /^(?=.*\d|[A-Z]{2}[IOSZGBTl]{2} ?[A-Z]{3}$)(?=.*[A-Za-z])[^,:/-]+$/;
-const POSTCODE_FILTER = /^(?=.*\d|[A-Z]+ [A-Z]{3}$)(?=.*[A-Za-z])[^,:/-]+$/;
-const VIN_FILTER = /^(?=.{0,2}[A-Za-z])[^,:/*-]+\d[^,:/*-]?\d[^,:/*-]{0,2}$/;
+// These reject most text cheaply, before a format is tried. Punctuation never occurs in an identifier.
+const HAS_LETTER = '(?=.*[A-Za-z])';
+const CHARACTER = '[^,:/*-]';
+/** Needs a digit, or look-alikes in place of the age identifier. */
+const REGISTRATION_FILTER = new RegExp(
+  String.raw`^(?=.*\d|[A-Z]{2}[IOSZGBTl]{2} ?[A-Z]{3}$)${HAS_LETTER}${CHARACTER}+$`,
+);
+/** Needs a digit, or capitals that are spaced like a postcode. */
+const POSTCODE_FILTER = new RegExp(
+  String.raw`^(?=.*\d|[A-Z]+ [A-Z]{3}$)${HAS_LETTER}${CHARACTER}+$`,
+);
+/** Needs a letter in the maker's code, and two digits near the end. */
+const VIN_FILTER = new RegExp(
+  String.raw`^(?=.{0,2}[A-Za-z])${CHARACTER}+\d${CHARACTER}?\d${CHARACTER}{0,2}$`,
+);
 
 export function findRegistrations(
   searchTexts: readonly SearchText[],

@@ -23,6 +23,8 @@ export type JobLabelKind =
   | 'mailHeader'
   | 'movedVehicle'
   | 'otherVehicle'
+  /** Shows that the page is a card slip or a ticket, whose codes are not a job's. */
+  | 'otherDocument'
   /** Its value is none of the job's fields. It also keeps a shorter phrase from matching. */
   | 'other';
 
@@ -33,6 +35,7 @@ const NUMBER =
 const CODE = 'code|pin|no|number|ref|reference|id|#|key|password|passcode';
 const PLACE =
   'address|addr|location|point|site|details|postcode|dealer|branch|depot';
+const BUSINESS = 'dealer|dealership|branch|site|depot|retailer|centre|compound';
 const COLLECT =
   'collect|collection|collecting|collected|pick-up|picking-up|uplift';
 const DELIVER = 'deliver|delivery|delivering|delivered|drop-off|dropping-off';
@@ -57,21 +60,21 @@ export const JOB_VOCABULARY = createVocabulary<JobLabelKind>([
   {
     kind: 'jobNumber',
     weight: 150,
-    phrases: `job|movement|move|booking ${NUMBER}, job|movement ${FORM} no|number|ref|id|#, job code`,
+    phrases: `job|new-job|movement|move|booking ${NUMBER}, job|movement ${FORM} no|number|ref|id|#, job code`,
   },
-  {kind: 'jobNumber', weight: 40, phrases: 'job'},
+  {kind: 'jobNumber', weight: 40, phrases: 'new? job'},
   {
     kind: 'jobNumber',
     weight: 20,
-    phrases: `consignment|docket|transport|transfer|instruction|assignment|task|trip|dispatch|despatch|shipment ${NUMBER},
+    phrases: `consignment|docket|transport|transfer|instruction|assignment|task|trip|dispatch|despatch|shipment|relocation|waybill ${NUMBER},
       work|works|transport|movement order no|number|ref|#?, wo no|number|#, booking, movement, consignment,
       job|booking|movement ${FORM}, our ref|reference`,
   },
   {
     kind: 'jobNumber',
     weight: 5,
-    phrases: `order|ticket|run|load|request|case|delivery|collection|note|sheet|journey|manifest|confirmation|tracking ${NUMBER},
-      ref|reference no|number|#?, order, docket, assignment, task, trip, move, instruction`,
+    phrases: `order|ticket|run|load|request|case|delivery|collection|note|sheet|journey|manifest|confirmation|tracking|pod|cmr|uplift|recovery ${NUMBER},
+      ref|reference no|number|#?, order, docket, assignment, task, trip, move, instruction, manifest`,
   },
   {kind: 'jobNumber', weight: 1, phrases: 'no, number, id, #'},
   {
@@ -128,23 +131,23 @@ export const JOB_VOCABULARY = createVocabulary<JobLabelKind>([
     kind: 'pickup',
     weight: 80,
     phrases: `${COLLECT} from|at|${PLACE}?, pick|picking it up, p/u|p/up ${PLACE}?, coll from?, origin ${PLACE}?,
-      from|start|starting|source|loading|departure ${PLACE}, supplying|sending|releasing|selling|originating|holding dealer|branch|site|depot|retailer,
-      current|vehicle|present location, currently, located|stored|held|kept|sat|parked|ready at,
-      move|transfer|ship|moving|coming|dispatch|recover|remove|leave|leaving from, consignor, place of collection|loading`,
+      from|start|starting|source|loading|departure ${PLACE}, supplying|sending|releasing|selling|originating|holding ${BUSINESS},
+      current|vehicle|present location, currently, located|stored|held|kept|sat|parked|ready|load|loading at, comes|coming out of,
+      move|transfer|ship|moving|coming|dispatch|dispatched|despatch|despatched|recover|remove|leave|leaving from, consignor, place of collection|loading`,
   },
   {kind: 'pickup', weight: 20, phrases: 'from, frm'},
   {
     kind: 'pickup',
     weight: 6,
     phrases:
-      'start, source, depart|departs|departure|departing, seller, vendor, sender, supplier, col, load|loading, fetch, is|its at',
+      'start, source, depart|departs|departure|departing, seller, vendor, sender, supplier, col, load|loading, fetch, is|its|vehicle|car at, lessee, hirer',
   },
   {
     kind: 'dropoff',
     weight: 80,
     phrases: `${DELIVER}|drop|dropping to|at|${PLACE}?, drop it, d/o, d/off, del to|${PLACE}, dely|deliv|delv ${PLACE}?, destination|dest ${PLACE}?,
-      to|end|finish|return|unloading|arrival|onward|final ${PLACE}, receiving|buying|ordering|requesting dealer|branch|site|depot|retailer,
-      move|moving|transfer|ship|going|goes|drive|bring|take|take-it|deliver-it|return|returning|onward to, be with, consignee, place of delivery`,
+      to|end|finish|return|unloading|arrival|onward|final ${PLACE}, receiving|buying|ordering|requesting|disposal ${BUSINESS},
+      move|moving|transfer|ship|going|goes|drive|bring|take|take-it|deliver-it|return|returning|onward to, required|needed|wanted|unload|unloading|offload at, bound for, new location, handover address|location, be with, consignee, place of delivery`,
   },
   {kind: 'dropoff', weight: 20, phrases: 'to'},
   {
@@ -159,7 +162,8 @@ export const JOB_VOCABULARY = createVocabulary<JobLabelKind>([
     kind: 'otherAddress',
     weight: 80,
     phrases: `registered|regd|reg|head office|address, invoice|invoices|bill|billing|charge|remit|accounts|correspondence to|address,
-      dvla, sold to, fuel stop, paperwork|receipts|documents|pod|post|queries to, registered in england|scotland|wales no?`,
+      dvla, sold to, po box, carrier|haulier name|address|details?, policy holder, driver|drivers home? address|postcode, home postcode,
+      previous|former registered|keeper|registered-keeper|owner, fuel stop, paperwork|receipts|documents|pod|post|queries|plates to, registered in england|scotland|wales no?`,
   },
   {
     kind: 'signOff',
@@ -202,19 +206,25 @@ export const JOB_VOCABULARY = createVocabulary<JobLabelKind>([
     weight: 80,
     phrases: `part exchange|ex|x vehicle|car?, p/x|p/ex vehicle|car?, trade in, swap,
       courtesy|loan|hire|chase|support|follow|shuttle|old|return|other|tow|towing|recovery|lift|third-party car|vehicle|van, transporter|trailer|truck reg|registration,
-      previous|former|old|original|cherished reg|registration|vrm|plate, previously, formerly, replaces, replacing, instead of, next|previous|last job`,
+      third party, previous|former|old|original|cherished reg|registration|vrm|plate, previously, formerly, replaces, replacing, instead of, ignore, disregard, next|previous|last job`,
   },
   {kind: 'otherVehicle', weight: 5, phrases: 'not'},
+  {
+    kind: 'otherDocument',
+    weight: 1,
+    phrases: `merchant, card holder, pin verified, contactless, visa debit|credit, master card, change due,
+      rail card, off peak, adult single|return, seat reservation, parcel`,
+  },
   {
     kind: 'other',
     weight: 30,
     phrases: `vat|company|co|charity reg|registration? no|number?, trade plate|plates no|number?, t/p, plates,
-      stock|lot|account|acct|agreement|contract|policy|invoice|engine|driver|fleet|key|tag|bay|claim|licence|document|card|member|sale|part|page|receipt|unit|dealer|supplier ${NUMBER},
+      stock|lot|account|acct|agreement|contract|policy|invoice|engine|driver|fleet|key|tag|bay|claim|licence|document|doc|vendor|buyer|card|member|sale|part|page|receipt|unit|dealer|supplier ${NUMBER},
       sort|paint|colour|trim|model|radio|key|cost|dealer|fuel|discount|promo|tax|bar|qr|engine|account|site|branch|depot|customer code, fuel? card pin, type approval no|number?,
       sale|invoice|issue|print|order|booking|expiry|registration|reg|end|start date, date of? first? registration|registered|birth|issue|issued|printed,
       first registered|reg, printed|issued|acquired|expires|created vehicle? on?, valid from|until|to, contract end|start, end of contract, mot due|expiry?,
-      make, model, make model, colour, mileage, odometer, fuel, type, variant, version, engine, body, lot, stock, bay, grade, year, keys, driver, time,
-      notes, signature, status, price, fee, rate, buyer account, job type|notes|details|description|status|fee|rate|price,
+      make, model, make model, colour, mileage, odometer, fuel, type, variant, version, engine, body, lot, stock, bay, bin, batch, grade, year, keys, driver, time,
+      notes, signature, status, previous|former keepers|owners, form, trim, derivative, price, fee, rate, buyer account, job type|notes|details|description|status|fee|rate|price,
       collection and|& delivery, delivery and|& collection, delivery|collection ${FORM}|driver|ltd|services, before|after|of delivery|collection, on|before arrival,
       received|signed|delivered|collected by, original, transporter, auto, photo, to follow|confirm|call|ring|arrange|whom, prior|due|up|speak|report|next to`,
   },

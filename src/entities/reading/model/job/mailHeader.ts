@@ -1,6 +1,7 @@
 import type {Label} from '../labels/labeledPage';
 import type {JobPage} from './jobVocabulary';
 
+/** From or To with a name or an e-mail address, but not with a postcode. */
 const MAIL_FIELD_PATTERN = /^(?:from|to)(?:\D*$|.*@)|^date ?:/i;
 const MAX_ROW_DISTANCE = 3;
 

@@ -5,18 +5,17 @@ import {labelPage} from '../labels/labeledPage';
 import type {Page} from '../layout/page';
 import {excludeOverlapping} from '../layout/span';
 import {type Evidence, MIN_OFFER_ODDS, rankField} from '../ranking';
-import {followsStreet} from './addressLines';
 import {findCodes} from './codes';
 import {findCoordinators} from './coordinator';
 import {findPostcodes, findRegistrations, findVins} from './identifiers';
-import {JOB_VOCABULARY, type JobPage} from './jobVocabulary';
-import {getQuality, type Occurrence} from './occurrence';
+import {JOB_VOCABULARY} from './jobVocabulary';
+import {excludeFalsePostcodes, isUnmistakablePostcode} from './postcodes';
 import {isUnmistakable} from './registrationOdds';
 import {weighRegistrations} from './registrations';
 import {readRoute} from './route';
 import {findScheduledDates} from './scheduledDate';
 import {createSearchTexts} from './searchText';
-import {describeStops} from './stops';
+import {isUnrelatedPage} from './unrelatedPage';
 import {weighVins} from './vins';
 
 interface JobContext {
@@ -41,7 +40,7 @@ export function readJob(
   const vins = weighVins(page, findVins(searchTexts), isRecognized);
   const likelyVins = vins.filter(isLikely);
   const possiblePostcodes = excludeOverlapping(
-    findPostcodes(searchTexts),
+    excludeFalsePostcodes(page, findPostcodes(searchTexts)),
     likelyVins,
   );
   const possibleRegs = excludeOverlapping(
@@ -70,9 +69,17 @@ export function readJob(
     [...likelyVins, ...likelyCodes, ...regs.filter(isLikely)],
     ({cell}) => -cell.rowIndex,
   );
-  const route = readRoute(page, describeStops(page, postcodes, firstField));
+  const route = readRoute(page, postcodes, firstField);
   const bestReg = findMaxBy(regs, ({odds}) => odds)?.value;
   const hasRoute = Boolean(route.pickupPostcode ?? route.dropoffPostcode);
+  if (
+    !hasRoute &&
+    likelyVins.length === 0 &&
+    isUnrelatedPage(page, {regs, codes: likelyCodes, minPlateHeight})
+  ) {
+    // An address is still of use to a field's own scan button.
+    return route;
+  }
   const isOffered = (code: Evidence<string>): boolean =>
     isStandaloneCode(code) || (hasRoute && code.value !== bestReg);
   const isJob = hasRoute || likelyCodes.length > 0;
@@ -94,14 +101,4 @@ function isLikely({odds}: Evidence<string>): boolean {
 
 function isStandaloneCode({odds}: Evidence<string>): boolean {
   return odds >= MIN_STANDALONE_CODE_ODDS;
-}
-
-/** Whether it is printed with its space, or starts a line of an address. */
-function isUnmistakablePostcode(page: JobPage, postcode: Occurrence): boolean {
-  return (
-    postcode.cell.text.includes(postcode.value) ||
-    (postcode.start === 0 &&
-      getQuality(postcode) === 1 &&
-      followsStreet(page, postcode))
-  );
 }

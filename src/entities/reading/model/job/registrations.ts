@@ -1,18 +1,17 @@
 import {findMaxBy} from '@/shared/lib/array';
 import {filterLabels} from '../labels/labeledPage';
-import {
-  doSpansOverlap,
-  excludeOverlapping,
-  getHorizontalGap,
-  indexByCell,
-  type Span,
-} from '../layout/span';
+import {excludeOverlapping, getHorizontalGap, type Span} from '../layout/span';
 import {type Evidence, MIN_OFFER_ODDS} from '../ranking';
-import {followsStreet} from './addressLines';
-import type {JobPage} from './jobVocabulary';
+import type {JobLabelKind, JobPage} from './jobVocabulary';
+import {getLabelOdds} from './labelOdds';
+import {preferMovedVehicle} from './movedVehicle';
 import {getQuality, type Occurrence} from './occurrence';
-import {getUnlabeledOdds, isUnmistakable} from './registrationOdds';
-import {getLabelOdds, preferMovedVehicle} from './vehicleContext';
+import {createAmbiguityScorer} from './postcodeAmbiguity';
+import {
+  endsInCommonWord,
+  getUnlabeledOdds,
+  isUnmistakable,
+} from './registrationOdds';
 
 interface RegistrationContext {
   regs: readonly Occurrence[];
@@ -22,26 +21,36 @@ interface RegistrationContext {
   minPlateHeight: number | undefined;
 }
 
+const OTHER_FIELD_KINDS: JobLabelKind[] = [
+  'other',
+  'jobNumber',
+  'authCode',
+  'contact',
+  'addressPart',
+  'vin',
+];
+
 /** A label with at least these odds names the field, and so vouches for a value in any format. */
 const EXPLICIT_LABEL_ODDS = 20;
 const EXPLICIT_LABEL_FACTOR = 5;
 /** A shorter match with more text after it is not the value of a label. */
 const MIN_PARTIAL_SLOT_LENGTH = 4;
+/** Of two vehicles side by side, the registration belongs with the chosen VIN. */
 const VIN_COLUMN_FACTOR = 1.5;
 const PLATE_FACTOR = 30;
 const OWN_CELL_FACTOR = 2;
+/** A page with two postcodes is probably a job, and so has a registration. */
 const ROUTE_FACTOR = 3;
 const OTHER_FIELD_FACTOR = 0.01;
 const UNMISTAKABLE_OTHER_FIELD_FACTOR = 0.3;
 /** A plate may also show a national identifier, such as "GB". */
 const MAX_PLATE_EXTRA_LENGTH = 3;
 const MIN_PLATE_TYPOGRAPHY = 0.5;
-const STREET_FACTOR = 4;
 const CERTAIN_ODDS = 90;
 
 /**
  * Weighs the possible registrations, and returns the postcodes that remain.
- * Text such as "NP23 OPR" can be either, and is a registration only if it is the page's best or is certain.
+ * Text that can be either is a registration only if it is the page's best or is certain.
  */
 export function weighRegistrations(
   page: JobPage,
@@ -75,32 +84,10 @@ function addOdds(
   );
   const otherLabelOdds = getLabelOdds(
     page,
-    filterLabels(
-      page,
-      'other',
-      'jobNumber',
-      'authCode',
-      'contact',
-      'addressPart',
-      'vin',
-    ),
+    filterLabels(page, ...OTHER_FIELD_KINDS),
     regs,
   );
-  const getPostcodes = indexByCell(postcodes);
-
-  /** 0 if the text is more like a postcode, 1 if it cannot be one. */
-  function getPostcodeFactor(reg: Occurrence): number {
-    const postcode = getPostcodes(reg.cell).find(other =>
-      doSpansOverlap(other, reg),
-    );
-    if (!postcode) {
-      return 1;
-    }
-    const quality =
-      getQuality(postcode) *
-      (followsStreet(page, postcode) ? STREET_FACTOR : 1);
-    return Math.max(0, 1 - quality / getQuality(reg));
-  }
+  const getPostcodeFactor = createAmbiguityScorer(page, regs, postcodes);
 
   function getOdds(reg: Occurrence): number {
     const labelOdds = regLabelOdds.get(reg) ?? 0;
@@ -115,11 +102,12 @@ function addOdds(
     }
     const odds =
       getUnlabeledOdds(reg) * (postcodes.length > 1 ? ROUTE_FACTOR : 1);
-    if (otherLabelOdds.has(reg) && labelOdds === 0) {
+    const isOtherField = (otherLabelOdds.get(reg) ?? 0) >= MIN_OFFER_ODDS;
+    if (isOtherField && labelOdds === 0) {
       return (
         odds *
         getPostcodeFactor(reg) *
-        (isUnmistakable(reg)
+        (isUnmistakable(reg) && !endsInCommonWord(reg)
           ? UNMISTAKABLE_OTHER_FIELD_FACTOR
           : OTHER_FIELD_FACTOR)
       );

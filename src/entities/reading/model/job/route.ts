@@ -1,10 +1,11 @@
 import type {Reading} from '../candidate';
+import type {Span} from '../layout/span';
 import {type Evidence, rankField} from '../ranking';
 import {readAddress} from './addressLines';
 import {chooseRoute, type Route} from './chooseRoute';
 import type {JobPage} from './jobVocabulary';
-import {createEvidence} from './occurrence';
-import type {Role, Stop} from './stops';
+import {createEvidence, type Occurrence} from './occurrence';
+import {describeStops, type Role, type Stop} from './stops';
 
 const OPPOSITE_ROLES: Record<Role, Role> = {
   pickup: 'dropoff',
@@ -16,9 +17,17 @@ const RUNNER_UP_ODDS = 0.3;
 const SINGLE_ADDRESS_ODDS = 20;
 const LETTERHEAD_ODDS = 4;
 
-/** Reads the pickup and the drop-off. If neither is identified, offers the stops as `postcode`. */
-export function readRoute(page: JobPage, stops: readonly Stop[]): Reading {
-  const route = chooseRoute(page, stops);
+/**
+ * Reads the pickup and the drop-off. If neither is identified, offers the stops as `postcode`.
+ * `firstField` is the first registration, VIN or code, if the page has one.
+ */
+export function readRoute(
+  page: JobPage,
+  postcodes: readonly Occurrence[],
+  firstField: Span | undefined,
+): Reading {
+  const stops = describeStops(page, postcodes, firstField);
+  const route = chooseRoute(page, stops, firstField !== undefined);
 
   function listEvidence(getOdds: (stop: Stop) => number): Evidence<string>[] {
     return stops

@@ -27,6 +27,7 @@ export const BOUNDARY_SCORES: Record<WordBoundary, number> = {
 
 /** Specks, and the remains of a character that was recognized twice. */
 const STRAY_MARK_PATTERN = /[.'‘’]|[!|](?= )|\)(?=J)/g;
+/** A short word that starts a cell, or three characters that run into the next word. */
 const LAST_GROUP_PATTERN =
   /^[A-Za-z\d]{3,4}(?![A-Za-z\d])|^[A-Z\d]{3}(?=[A-Z]?[a-z]{2})/;
 /** In text heights. */

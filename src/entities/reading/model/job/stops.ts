@@ -1,4 +1,4 @@
-import {sumBy, findMaxBy} from '@/shared/lib/array';
+import {findMaxBy, sumBy} from '@/shared/lib/array';
 import {
   filterLabels,
   findLeadingCaption,
@@ -34,7 +34,7 @@ const MAX_LETTERHEAD_ROW_COUNT = 3;
 /** A word such as "Start" gives no role to an address on a page that has nothing else of a job. */
 const MIN_LONE_HEADING_WEIGHT = 10;
 
-/** `firstField` is the first registration, VIN or code, if the page has one. */
+/** Adds to each postcode what the headings say about it. An address above `firstField` may be the letterhead. */
 export function describeStops(
   page: JobPage,
   postcodes: readonly Occurrence[],

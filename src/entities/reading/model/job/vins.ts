@@ -2,8 +2,9 @@ import {hasValidCheckDigit} from '../formats/vin';
 import {filterLabels} from '../labels/labeledPage';
 import {DOUBTFUL_LEGIBILITY, type Evidence} from '../ranking';
 import type {JobPage} from './jobVocabulary';
+import {getLabelOdds} from './labelOdds';
+import {preferMovedVehicle} from './movedVehicle';
 import {getQuality, type Occurrence} from './occurrence';
-import {getLabelOdds, preferMovedVehicle} from './vehicleContext';
 
 const UNLABELED_ODDS = 80;
 /** Positions 4 to 9 have no grammar, and a 5 is often recognized as an S. */

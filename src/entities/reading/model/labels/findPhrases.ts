@@ -12,6 +12,11 @@ const PART_OF_WORD_FACTOR = 0.6;
 /** A very long word, or one that runs into a capital or a digit, shows that spaces were lost. */
 const UNSPACED_RUN_PATTERN = /[Aa]{15}|aa[A9]/;
 
+/** Letters that lead to a digit, as in `MF/45468` or `V0A1L3`. */
+const CODE_START_PATTERN = /^[A-Z]{1,4}[-/]?\d/;
+/** Character classes with too many digits for a misread word: one of two characters, or two together. */
+const CODE_CLASSES_PATTERN = /^(?:.?9|9.)$|9 ?9/;
+
 /** Finds the phrases of `vocabulary` in a cell, left to right, preferring the longest at each position. */
 export function findPhrases<Kind extends string>(
   cell: Cell,
@@ -78,26 +83,54 @@ function chooseMatch<Kind extends string>(
   adjoinsPhrase: (match: Span) => boolean,
 ): Phrase<Kind> | undefined {
   const wholeWords = matches.find(match => countWordBoundaries(match) === 2);
-  const partOfWord = matches.find(match => {
-    const {cell, start, end} = match;
-    const length = end - start;
-    const isCaption =
-      length >= MIN_CAPTION_LENGTH &&
-      /^ ?(?::|\.\.|$)/.test(cell.text.slice(end));
-    if (isCaption || (length >= MIN_CHAINED_LENGTH && adjoinsPhrase(match))) {
-      return true;
-    }
-    return isUnspaced
-      ? length >= DISTINCTIVE_LENGTH ||
-          getWordBoundary(cell.characterClasses, end) === 'caseChange'
-      : length >= DISTINCTIVE_LENGTH &&
-          countWordBoundaries(match) === 1 &&
-          !getSpanText(match).includes(' ');
-  });
-  return partOfWord &&
-    (!wholeWords || (isUnspaced && partOfWord.end > wholeWords.end))
+  const partOfWord = matches.find(
+    match =>
+      endsCaption(match) ||
+      runsIntoCode(match) ||
+      (getLength(match) >= MIN_CHAINED_LENGTH && adjoinsPhrase(match)) ||
+      isDistinctive(match, isUnspaced),
+  );
+  const isPreferred =
+    partOfWord &&
+    (!wholeWords ||
+      (partOfWord.end > wholeWords.end &&
+        (isUnspaced || runsIntoCode(partOfWord))));
+  return isPreferred
     ? {...partOfWord, weight: partOfWord.weight * PART_OF_WORD_FACTOR}
     : wholeWords;
+}
+
+/** Whether a colon, a dotted line or the end of the cell follows. */
+function endsCaption(match: Span): boolean {
+  return (
+    getLength(match) >= MIN_CAPTION_LENGTH &&
+    /^ ?(?::|\.\.|$)/.test(match.cell.text.slice(match.end))
+  );
+}
+
+/** As in "PINV0A1L3". */
+function runsIntoCode(match: Span): boolean {
+  const {cell, start, end} = match;
+  return (
+    getLength(match) >= MIN_CHAINED_LENGTH &&
+    getWordBoundary(cell.characterClasses, start) === 'separator' &&
+    !getSpanText(match).includes(' ') &&
+    CODE_START_PATTERN.test(cell.text.slice(end))
+  );
+}
+
+function isDistinctive(match: Span, isUnspaced: boolean): boolean {
+  const isLong = getLength(match) >= DISTINCTIVE_LENGTH;
+  return isUnspaced
+    ? isLong ||
+        getWordBoundary(match.cell.characterClasses, match.end) === 'caseChange'
+    : isLong &&
+        countWordBoundaries(match) === 1 &&
+        !getSpanText(match).includes(' ');
+}
+
+function getLength({start, end}: Span): number {
+  return end - start;
 }
 
 function countWordBoundaries({cell, start, end}: Span): number {
@@ -106,7 +139,10 @@ function countWordBoundaries({cell, start, end}: Span): number {
   ).length;
 }
 
-/** Folding makes words of some codes: `T0`, `1D`, `L07`. */
+/** Folding makes words of some codes: `T0`, `L07`, or the `LD` of `LD5571`, which folds to "id". */
 function isPartOfCode({cell, start, end}: Span): boolean {
-  return /^(?:.?9|9.)$|9 ?9/.test(cell.characterClasses.slice(start, end));
+  return (
+    CODE_CLASSES_PATTERN.test(cell.characterClasses.slice(start, end)) ||
+    cell.text.endsWith('LD', end)
+  );
 }

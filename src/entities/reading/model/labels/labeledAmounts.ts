@@ -1,29 +1,14 @@
 import {findMaxBy} from '@/shared/lib/array';
-import {type Amount, findAmounts} from '../formats/amount';
 import {findColumnNeighbor, findRowNeighbor} from '../layout/neighbors';
-import type {Cell, Page} from '../layout/page';
-import {
-  getHorizontalGap,
-  getSpanExtent,
-  indexByCell,
-  type ValueSpan,
-} from '../layout/span';
+import type {Cell} from '../layout/page';
+import {getHorizontalGap, getSpanExtent} from '../layout/span';
+import type {AmountPage, AmountSpan} from './amountPage';
 import {
   findLeadingCaption,
   findOwnCaption,
+  getLabelExtent,
   type Label,
-  type LabeledPage,
-  labelPage,
 } from './labeledPage';
-import type {Vocabulary} from './vocabulary';
-
-export type AmountSpan = ValueSpan<Amount>;
-
-export interface AmountPage<Kind extends string> extends LabeledPage<Kind> {
-  /** In reading order. */
-  amounts: AmountSpan[];
-  getAmounts(cell: Cell): AmountSpan[];
-}
 
 interface LabeledAmounts<Kind extends string> {
   /** Left to right. */
@@ -33,28 +18,12 @@ interface LabeledAmounts<Kind extends string> {
   isInColumn: boolean;
 }
 
+/** A word before the first figure of a cell is that figure's own caption. */
 const LEADING_WORD_PATTERN = /^[^\d£]*[A-Za-z]{4}/;
+/** How far along its row a label is followed. */
 const MAX_CELL_COUNT = 6;
 /** In text heights. Monospaced words are often recognized as separate lines. */
 const MAX_CAPTION_GAP = 2;
-
-export function findPageAmounts(page: Page): AmountSpan[] {
-  return page.cells.flatMap(cell =>
-    findAmounts(cell.text).map(match => ({...match, cell})),
-  );
-}
-
-export function createAmountPage<Kind extends string>(
-  page: Page,
-  vocabulary: Vocabulary<Kind>,
-): AmountPage<Kind> {
-  const amounts = findPageAmounts(page);
-  return {
-    ...labelPage(page, vocabulary),
-    amounts,
-    getAmounts: indexByCell(amounts),
-  };
-}
 
 /** Returns the amounts that follow `label` in its row, up to the next caption, or else the one in its column. */
 export function findLabeledAmounts<Kind extends string>(
@@ -129,7 +98,7 @@ function findAmountInColumn<Kind extends string>(
   label: Label<Kind>,
 ): AmountSpan[] {
   const {cell} = label;
-  const extent = page.getLabels(cell).length > 1 ? getSpanExtent(label) : cell;
+  const extent = getLabelExtent(page, label);
   // A label on a row of its own may belong to a figure that is also alone, wherever that is aligned.
   const [loneBelow, loneAbove] = [1, -1].map(offset => {
     const row = page.rows[cell.rowIndex + offset];
@@ -138,7 +107,8 @@ function findAmountInColumn<Kind extends string>(
       : undefined;
   });
   const amountCell = [
-    loneBelow ?? findColumnNeighbor(page, cell, 'below', extent),
+    loneBelow,
+    findColumnNeighbor(page, cell, 'below', extent),
     findLeadingCaption(page, cell) && loneAbove,
   ].find(
     other =>

@@ -1,7 +1,7 @@
 import {sumBy} from '@/shared/lib/array';
 import {findRowNeighbor} from '../layout/neighbors';
 import type {Cell, Page} from '../layout/page';
-import {indexByCell} from '../layout/span';
+import {type Extent, getSpanExtent, indexByCell} from '../layout/span';
 import {findPhrases} from './findPhrases';
 import type {Phrase, Vocabulary} from './vocabulary';
 
@@ -66,11 +66,23 @@ export function findOwnCaption<Kind extends string>(
   cell: Cell,
 ): Label<Kind> | undefined {
   const left = findRowNeighbor(page, cell, 'left');
-  const isLeftBare = left && !/\d|:./.test(left.text);
+  const isLeftBare = left && !containsValue(left.text);
   return (
     findLeadingCaption(page, cell) ??
     (isLeftBare ? findLeadingCaption(page, left) : undefined)
   );
+}
+
+/** Whether `text` has a figure, or anything after a colon. */
+export function containsValue(text: string): boolean {
+  return /\d|:./.test(text);
+}
+
+/** The width of the column that `label` heads: its whole cell, unless it shares that with other labels. */
+export function getLabelExtent(page: LabeledPage, label: Label): Extent {
+  return page.getLabels(label.cell).length > 1
+    ? getSpanExtent(label)
+    : label.cell;
 }
 
 function createLabel<Kind extends string>(

@@ -5,16 +5,43 @@ import type {Phrase, Term, Vocabulary} from './vocabulary';
 const ONE_EDIT_LENGTH = 5;
 const TWO_EDIT_LENGTH = 11;
 const MAX_CAPTION_LENGTH = 26;
+/** With fewer characters than this outside its exact phrases, a caption is already understood. */
+const MIN_UNMATCHED_LENGTH = 3;
 const MISSPELLED_FACTOR = 0.6;
+/** A caption ends at a colon, at a figure or with its cell. */
+const CAPTION_END_PATTERN = /:| [£\d]|$/;
 
-/** Matches the words that start a cell against the vocabulary, allowing for recognition errors. */
+/**
+ * Matches the caption that starts a cell against the vocabulary, allowing for recognition errors.
+ * Failing that, matches the words before its first exact phrase, as in "Tofal including VAT".
+ */
 export function matchMisspelledCaption<Kind extends string>(
   cell: Cell,
   foldedText: string,
   exactPhrases: readonly Span[],
   vocabulary: Vocabulary<Kind>,
 ): Phrase<Kind> | undefined {
-  const caption = foldedText.slice(0, cell.text.search(/:| [£\d]|$/)).trimEnd();
+  const matchUntil = (end: number): Phrase<Kind> | undefined =>
+    matchCaption(
+      cell,
+      foldedText.slice(0, end).trimEnd(),
+      exactPhrases,
+      vocabulary,
+    );
+  const captionEnd = cell.text.search(CAPTION_END_PATTERN);
+  const phraseStart = exactPhrases[0]?.start ?? captionEnd;
+  return (
+    matchUntil(captionEnd) ??
+    (phraseStart < captionEnd ? matchUntil(phraseStart) : undefined)
+  );
+}
+
+function matchCaption<Kind extends string>(
+  cell: Cell,
+  caption: string,
+  exactPhrases: readonly Span[],
+  vocabulary: Vocabulary<Kind>,
+): Phrase<Kind> | undefined {
   const key = caption.replace(/ /g, '');
   const exactText = exactPhrases
     .map(({start, end}) => caption.slice(start, end))
@@ -23,7 +50,7 @@ export function matchMisspelledCaption<Kind extends string>(
     key.length < ONE_EDIT_LENGTH ||
     key.length > MAX_CAPTION_LENGTH ||
     /\d/.test(cell.text.slice(0, caption.length)) ||
-    exactText.replace(/ /g, '').length >= key.length - 2
+    key.length - exactText.replace(/ /g, '').length < MIN_UNMATCHED_LENGTH
   ) {
     return undefined;
   }

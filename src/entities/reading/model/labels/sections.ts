@@ -1,12 +1,13 @@
 import {findMaxBy} from '@/shared/lib/array';
 import {areLevel, getRowDistance} from '../layout/neighbors';
-import {
-  compareReadingOrder,
-  getHorizontalGap,
-  getSpanExtent,
-  type Span,
-} from '../layout/span';
+import {compareReadingOrder, getHorizontalGap, type Span} from '../layout/span';
 import type {Label} from './labeledPage';
+import {
+  areSideBySide,
+  isBefore,
+  isSeparatedBy,
+  isSuffix,
+} from './sectionBoundaries';
 
 interface SectionValue extends Span {
   /** From 0 to 1: the probability that the text is a value at all. */
@@ -23,18 +24,20 @@ interface SectionMatch<Kind extends string, Value> {
 const SEARCH_RADIUS = 12;
 /** A heading of at least this weight ends the section before it. */
 const MIN_BOUNDARY_WEIGHT = 12;
-/** Where the column of a heading ends, as a share of the distance to the next heading in its row. */
-const COLUMN_SPLIT = 0.55;
-const TITLE_ROW_COUNT = 3;
+/** A heading in the first rows that is this much taller than a value is the title of the page. */
 const TITLE_HEIGHT_RATIO = 1.5;
+const TITLE_ROW_COUNT = 3;
 
-// Distances are in text heights.
+// The share of its affinity that a heading keeps per text height of distance.
 const CAPTION_DECAY = 0.93;
 const SENTENCE_DECAY = 0.8;
+/** For a value anywhere in the column of a heading that has another heading beside it. */
+const MIN_COLUMN_AFFINITY = 0.6;
+
+// Distances are in text heights.
 const MAX_SECTION_HEIGHT = 30;
 const RIGHT_HALVING_DISTANCE = 25;
 const LEFT_HALVING_DISTANCE = 3;
-const MIN_COLUMN_AFFINITY = 0.6;
 
 /**
  * Pairs each heading with the first value in its section: later in the same sentence, to its right
@@ -77,6 +80,7 @@ export function matchSections<Kind extends string, Value extends SectionValue>(
   });
 }
 
+/** From 0 to 1: how firmly the layout ties `value` to `heading`. */
 function getAffinity(
   heading: Label,
   value: Span,
@@ -88,9 +92,9 @@ function getAffinity(
       : 0;
   }
   if (
-    !precedes(heading, value) ||
+    !isBefore(heading, value) ||
     isOutOfReach(heading, value) ||
-    boundaries.some(boundary => separates(boundary, heading, value))
+    boundaries.some(boundary => isSeparatedBy(boundary, heading, value))
   ) {
     return 0;
   }
@@ -134,60 +138,4 @@ function isOutOfReach({cell, isCaption}: Label, value: Span): boolean {
     (isTitle || (!isCaption && !areLevel(cell, value.cell))) &&
     getHorizontalGap(cell, value.cell) > cell.height
   );
-}
-
-/** A heading in brackets describes what comes before it: "LS1 4AP (collection)". */
-function isSuffix({cell, start, end}: Label): boolean {
-  return (
-    cell.text[start - 1] === '(' &&
-    cell.text[end] === ')' &&
-    /\d/.test(cell.text.slice(0, start))
-  );
-}
-
-function precedes(first: Span, second: Span): boolean {
-  if (first.cell === second.cell) {
-    return first.start < second.start;
-  }
-  return areLevel(first.cell, second.cell)
-    ? first.cell.left < second.cell.left
-    : first.cell.centerY < second.cell.centerY;
-}
-
-/** Whether `value` is in the section of `boundary` rather than that of `heading`. */
-function separates(boundary: Label, heading: Label, value: Span): boolean {
-  if (areSideBySide(heading, boundary) && !areLevel(heading.cell, value.cell)) {
-    const [left, right] = precedes(heading, boundary)
-      ? [heading, boundary]
-      : [boundary, heading];
-    return (isInRightColumn(value, left, right) ? right : left) === boundary;
-  }
-  const isInLine =
-    boundary.cell === value.cell ||
-    boundary.cell === heading.cell ||
-    (boundary.isCaption &&
-      (areLevel(boundary.cell, heading.cell) ||
-        getHorizontalGap(boundary.cell, heading.cell) < 0));
-  return (
-    isInLine &&
-    !isSuffix(boundary) &&
-    precedes(heading, boundary) &&
-    precedes(boundary, value)
-  );
-}
-
-function areSideBySide(first: Label, second: Label): boolean {
-  return (
-    first.isCaption && second.isCaption && areLevel(first.cell, second.cell)
-  );
-}
-
-function isInRightColumn(value: Span, left: Span, right: Span): boolean {
-  const leftEdge = getSpanExtent(left).left;
-  const rightEdge = getSpanExtent(right).left;
-  const spansBothColumns = value.cell.right > rightEdge;
-  const position = spansBothColumns
-    ? getSpanExtent(value).left
-    : value.cell.left;
-  return position > leftEdge + COLUMN_SPLIT * (rightEdge - leftEdge);
 }

@@ -1,13 +1,14 @@
 import {sumBy} from '@/shared/lib/array';
 import {collapseWhitespace} from '@/shared/lib/text';
 import type {TextLine} from '@/shared/services/textRecognizer';
-import {findMatches} from '../formats/textMatch';
+import {findSubstrings} from '../formats/textMatch';
 import {createPage, type Fragment, MAX_CELL_LENGTH, type Page} from './page';
 import {assertReadableSize} from './sizeLimit';
 import {estimateSkew, type Skew} from './skew';
 
 /** The least height of a character, relative to its width. */
 const MIN_ASPECT_RATIO = 1.2;
+/** A vertical bar that touches no other character. */
 const TABLE_RULE_PATTERN = /(?<![^ ])\|(?![^ ])/g;
 
 /** Arranges recognized lines in rows and cells. Throws a UserFacingError past the size limit. */
@@ -24,10 +25,9 @@ export function layOutLines(lines: readonly TextLine[]): Page {
 function splitAtTableRules(line: TextLine): TextLine[] {
   const text = collapseWhitespace(line.text).slice(0, MAX_CELL_LENGTH);
   const characterWidth = line.width / text.length;
-  return findMatches(
+  return findSubstrings(
     text.replace(TABLE_RULE_PATTERN, ' '),
     /\S+(?: \S+)*/g,
-    match => match[0],
   ).map(({value, start, end}) => ({
     ...line,
     text: value,

@@ -1,5 +1,5 @@
 import {collapseWhitespace} from '@/shared/lib/text';
-import {findMatches} from '../formats/textMatch';
+import {findSubstrings} from '../formats/textMatch';
 import {createPage, type Fragment, MAX_CELL_LENGTH, type Page} from './page';
 import {assertReadableSize} from './sizeLimit';
 
@@ -8,6 +8,7 @@ const TEXT_HEIGHT = 2;
 const LINE_PITCH = 2.5;
 const TABLE_COLUMN_WIDTH = 80;
 
+/** As many words as fit in a cell, or else part of one very long word. */
 const WRAPPED_LINE_PATTERN = new RegExp(
   `.{1,${MAX_CELL_LENGTH}}(?= |$)|.{${MAX_CELL_LENGTH}}`,
   'g',
@@ -34,16 +35,14 @@ export function layOutText(text: string): Page {
 
 function splitIntoFragments(line: string, lineIndex: number): Fragment[] {
   return line.split(/[\t|]/).flatMap((columnText, columnIndex) =>
-    findMatches(columnText, FRAGMENT_PATTERN, match => match[0]).map(
-      ({value, start, end}) => ({
-        text: collapseWhitespace(value),
-        left: columnIndex * TABLE_COLUMN_WIDTH + start,
-        right:
-          columnIndex * TABLE_COLUMN_WIDTH +
-          Math.min(end, start + TABLE_COLUMN_WIDTH - 2 * TEXT_HEIGHT),
-        centerY: lineIndex * LINE_PITCH,
-        height: TEXT_HEIGHT,
-      }),
-    ),
+    findSubstrings(columnText, FRAGMENT_PATTERN).map(({value, start, end}) => ({
+      text: collapseWhitespace(value),
+      left: columnIndex * TABLE_COLUMN_WIDTH + start,
+      right:
+        columnIndex * TABLE_COLUMN_WIDTH +
+        Math.min(end, start + TABLE_COLUMN_WIDTH - 2 * TEXT_HEIGHT),
+      centerY: lineIndex * LINE_PITCH,
+      height: TEXT_HEIGHT,
+    })),
   );
 }

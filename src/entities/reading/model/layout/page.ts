@@ -1,6 +1,6 @@
 import {sumBy} from '@/shared/lib/array';
 import type {BoundingBox} from '@/shared/services/textRecognizer';
-import {getMedian} from './skew';
+import {getMedian} from './median';
 import {classifyCharacters} from './wordBoundary';
 
 /** A run of text, positioned on the deskewed page. */

@@ -1,5 +1,6 @@
 import {sumBy} from '@/shared/lib/array';
 import type {TextLine} from '@/shared/services/textRecognizer';
+import {getMedian} from './median';
 
 /** The tangents of the clockwise tilt of rows and of columns. They differ under perspective. */
 export interface Skew {
@@ -15,9 +16,13 @@ const MIN_MEASURABLE_LENGTH = 4;
 
 /** In text heights. */
 const ROW_TOLERANCE = 0.5;
+/** As a fraction of the median aspect ratio. */
 const ASPECT_RATIO_TOLERANCE = 0.35;
-const ASPECT_RATIO_WEIGHT = 0.5;
+/** The most that the slopes of rows and columns are expected to differ. */
 const PERSPECTIVE_TOLERANCE = 0.08;
+
+// Relative to the score of one pair of aligned lines.
+const ASPECT_RATIO_WEIGHT = 0.5;
 const COLUMN_WEIGHT = 3;
 
 /**
@@ -42,11 +47,6 @@ export function estimateSkew(lines: readonly TextLine[]): Skew {
     }
   }
   return {rowSlope: best.rowSlope, columnSlope};
-}
-
-/** Returns 0 for no values. */
-export function getMedian(values: readonly number[]): number {
-  return new Float64Array(values).sort()[Math.floor(values.length / 2)] ?? 0;
 }
 
 /** The median slope between the left edges of nearby lines that start one above the other. */

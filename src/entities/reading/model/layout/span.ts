@@ -1,3 +1,4 @@
+import {groupBy} from '@/shared/lib/array';
 import type {BoundingBox} from '@/shared/services/textRecognizer';
 import type {Cell} from './page';
 
@@ -69,12 +70,7 @@ export function compareReadingOrder(first: Span, second: Span): number {
 export function indexByCell<Item extends Span>(
   spans: readonly Item[],
 ): (cell: Cell) => Item[] {
-  const spansByCell = new Map<Cell, Item[]>();
-  for (const span of spans) {
-    const cellSpans = spansByCell.get(span.cell) ?? [];
-    cellSpans.push(span);
-    spansByCell.set(span.cell, cellSpans);
-  }
+  const spansByCell = groupBy(spans, span => span.cell);
   return cell => spansByCell.get(cell) ?? [];
 }
 

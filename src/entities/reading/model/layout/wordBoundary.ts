@@ -20,13 +20,12 @@ export function getWordBoundary(
   if (before === ' ' || after === ' ') {
     return 'separator';
   }
-  const isCaseChange =
-    before === 'a'
-      ? after !== 'a'
-      : after !== '9' &&
-        characterClasses[index + 1] === 'a' &&
-        (characterClasses[index - 2] ?? ' ') !== ' ';
-  if (isCaseChange) {
+  const endsLowerCase = before === 'a' && after !== 'a';
+  // In "J1001from" and "CDEColour", a word starts after two or more capitals or digits.
+  const followsCode =
+    before !== 'a' && (characterClasses[index - 2] ?? ' ') !== ' ';
+  const startsWord = after !== '9' && characterClasses[index + 1] === 'a';
+  if (endsLowerCase || (followsCode && startsWord)) {
     return 'caseChange';
   }
   return (before === '9') === (after === '9') ? 'none' : 'digitChange';

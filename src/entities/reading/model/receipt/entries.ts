@@ -3,8 +3,8 @@ import {
   type AmountPage,
   type AmountSpan,
   createAmountPage,
-  findLabeledAmounts,
-} from '../labels/labeledAmounts';
+} from '../labels/amountPage';
+import {findLabeledAmounts} from '../labels/labeledAmounts';
 import type {Label} from '../labels/labeledPage';
 import {findColumnNeighbor} from '../layout/neighbors';
 import type {Page} from '../layout/page';
@@ -17,6 +17,8 @@ export interface Entry extends AmountSpan {
   kind: ReceiptLabelKind;
   /** The odds that it is the amount paid, from its caption alone. */
   odds: number;
+  /** True if it equals an earlier sum after the discounts and charges between them. */
+  isDerived?: boolean;
 }
 
 /** A caption with labels of several kinds has the first of these: "TOTAL SAVINGS" is an adjustment. */
@@ -28,10 +30,10 @@ const KIND_PRECEDENCE: ReceiptLabelKind[] = [
   'subtotal',
   'total',
 ];
-/** For a column of item prices or a row of a VAT table. */
+/** For a row of a VAT table, or the only row under the header of an item table. */
 const TABLE_FACTOR = 0.05;
-const SUPERSEDED_FACTOR = 0.01;
-const ROUNDING_UNIT_PENCE = 5;
+/** For the first of several prices under a header. */
+const ITEM_COLUMN_FACTOR = 0.005;
 
 /** Lists the amounts above zero on a receipt, in reading order. */
 export function listEntries(unlabeledPage: Page): Entry[] {
@@ -46,73 +48,35 @@ export function listEntries(unlabeledPage: Page): Entry[] {
       amount &&
       label.kind === KIND_PRECEDENCE.find(kind => captionKinds.includes(kind))
     ) {
-      const isInTable =
-        amounts.length > 1 ||
-        (isInColumn && isColumnHeader(page, label, amount));
-      const odds = label.weight * (isInTable ? TABLE_FACTOR : 1);
+      const rowFactor = amounts.length > 1 ? TABLE_FACTOR : 1;
+      const odds =
+        label.weight *
+        (isInColumn ? getColumnFactor(page, label, amount) : rowFactor);
       if (odds > (entriesByAmount.get(amount)?.odds ?? 0)) {
         entriesByAmount.set(amount, {...amount, kind: label.kind, odds});
       }
     }
   }
-  const entries = [...entriesByAmount.values()].filter(
-    ({value}) => value.pence > 0,
-  );
-  supersedeAdjustedTotals(entries);
-  return entries;
+  return [...entriesByAmount.values()].filter(({value}) => value.pence > 0);
 }
 
 export function isSum({kind}: Entry): boolean {
   return kind === 'total' || kind === 'subtotal';
 }
 
-function isColumnHeader(
+/** Below 1 if `label` heads a column of a table, and so does not describe `amount` alone. */
+function getColumnFactor(
   page: ReceiptPage,
   {cell}: Label,
   amount: AmountSpan,
-): boolean {
+): number {
   const below = findColumnNeighbor(page, amount.cell, 'below');
-  const rowLabels = (page.rows[cell.rowIndex] ?? []).flatMap(page.getLabels);
-  return (
-    rowLabels.some(({kind}) => kind === 'excluded') ||
-    (below !== undefined && page.getAmounts(below)[0]?.start === 0)
-  );
-}
-
-/** Moves the odds of a total to the amount that results from a discount or from rounding it. */
-function supersedeAdjustedTotals(entries: readonly Entry[]): void {
-  entries.forEach((entry, index) => {
-    const result =
-      isSum(entry) &&
-      findAdjustedResult(entry, entries.slice(index + 1, index + 3));
-    if (result) {
-      result.kind = 'total';
-      result.odds = Math.max(result.odds, entry.odds);
-      entry.odds *= SUPERSEDED_FACTOR;
-    }
-  });
-}
-
-function findAdjustedResult(
-  total: Entry,
-  [next, afterNext]: readonly Entry[],
-): Entry | undefined {
-  const getDifference = ({value}: Entry): number =>
-    Math.abs(total.value.pence - value.pence);
-  if (
-    next &&
-    isSum(next) &&
-    getDifference(next) > 0 &&
-    getDifference(next) < ROUNDING_UNIT_PENCE &&
-    next.value.pence % ROUNDING_UNIT_PENCE === 0
-  ) {
-    return next;
+  const [nextAmount] = below ? page.getAmounts(below) : [];
+  if (nextAmount?.start === 0) {
+    return nextAmount.value.pence === amount.value.pence
+      ? TABLE_FACTOR
+      : ITEM_COLUMN_FACTOR;
   }
-  const isAdjusted =
-    next &&
-    afterNext &&
-    (next.kind === 'adjustment' || next.value.isNegative) &&
-    (isSum(afterNext) || afterNext.kind === 'neutral') &&
-    getDifference(afterNext) === next.value.pence;
-  return isAdjusted ? afterNext : undefined;
+  const rowLabels = (page.rows[cell.rowIndex] ?? []).flatMap(page.getLabels);
+  return rowLabels.some(({kind}) => kind === 'excluded') ? TABLE_FACTOR : 1;
 }

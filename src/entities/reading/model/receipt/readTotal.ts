@@ -1,7 +1,15 @@
 import type {Reading} from '../candidate';
 import type {Page} from '../layout/page';
-import {DOUBTFUL_LEGIBILITY, FULL_LEGIBILITY, rankField} from '../ranking';
+import {
+  DOUBTFUL_LEGIBILITY,
+  type Evidence,
+  FULL_LEGIBILITY,
+  rankField,
+} from '../ranking';
+import {supersedeAdjustedTotals} from './adjustedTotals';
+import {createSupportScorer} from './arithmetic';
 import {type Entry, isSum, listEntries} from './entries';
+import {findIntendedAmount} from './misreadTotal';
 
 const LARGEST_FACTOR = 3;
 const SMALLER_FACTOR = 0.3;
@@ -9,26 +17,55 @@ const SMALLER_FACTOR = 0.3;
 const COMPARABLE_ODDS_RATIO = 4;
 /** Where totals have a currency sign, a figure without one is more likely a time or a quantity. */
 const NO_CURRENCY_FACTOR = 0.2;
-
-const REPEATED_FACTOR = 2;
-const SUM_FACTOR = 3;
-const CHANGE_FACTOR = 20;
-const TENDERED_FACTOR = 0.02;
+/** Ranks the intended amount above the misread total, which stays as a runner-up. */
+const INTENDED_AMOUNT_FACTOR = 2;
 /** A receipt with more amounts than this normally confirms its total. */
 const MAX_TICKET_AMOUNT_COUNT = 2;
 
 /** Reads the amount paid: the largest after a label that means it, checked against the receipt's own arithmetic. */
 export function readTotal(page: Page): Reading {
-  const entries = listEntries(page);
-  const usesCurrency = entries.some(
-    entry => isSum(entry) && entry.value.hasCurrency,
+  const entries = supersedeAdjustedTotals(listEntries(page));
+  const entriesByPence = new Map(
+    entries.map(entry => [entry.value.pence, entry]),
   );
-  const totals = entries.filter(isSum).map(total => ({
-    ...total,
-    odds:
-      total.odds *
-      (usesCurrency && !total.value.hasCurrency ? NO_CURRENCY_FACTOR : 1),
-  }));
+  const getSupport = createSupportScorer(entries);
+
+  function listEvidence(total: Entry): Evidence<number>[] {
+    const {pence} = total.value;
+    const support = getSupport(pence);
+    const odds = total.odds * support;
+    if (support > 1 || entries.length <= MAX_TICKET_AMOUNT_COUNT) {
+      return [createEvidence(total, odds, FULL_LEGIBILITY)];
+    }
+    const printed = createEvidence(total, odds, DOUBTFUL_LEGIBILITY);
+    const intended = findIntendedAmount(pence, entriesByPence, getSupport);
+    return intended
+      ? [
+          printed,
+          createEvidence(
+            intended,
+            odds * INTENDED_AMOUNT_FACTOR,
+            DOUBTFUL_LEGIBILITY,
+          ),
+        ]
+      : [printed];
+  }
+
+  const totals = preferLargest(preferCurrency(entries.filter(isSum)));
+  return rankField('costPence', totals.flatMap(listEvidence));
+}
+
+function preferCurrency(totals: readonly Entry[]): Entry[] {
+  const usesCurrency = totals.some(({value}) => value.hasCurrency);
+  return totals.map(total =>
+    scaleOdds(
+      total,
+      usesCurrency && !total.value.hasCurrency ? NO_CURRENCY_FACTOR : 1,
+    ),
+  );
+}
+
+function preferLargest(totals: readonly Entry[]): Entry[] {
   const bestOdds = Math.max(...totals.map(({odds}) => odds));
   const largestPence = Math.max(
     ...totals
@@ -38,44 +75,22 @@ export function readTotal(page: Page): Reading {
       )
       .map(({value}) => value.pence),
   );
-  const getSupport = createSupportScorer(entries);
-
-  return rankField(
-    'costPence',
-    totals.map(({value: {pence}, ...total}) => {
-      const support = getSupport(pence);
-      const isUnconfirmed =
-        support <= 1 && entries.length > MAX_TICKET_AMOUNT_COUNT;
-      return {
-        ...total,
-        value: pence,
-        odds:
-          total.odds *
-          support *
-          (pence === largestPence ? LARGEST_FACTOR : SMALLER_FACTOR),
-        legibility: isUnconfirmed ? DOUBTFUL_LEGIBILITY : FULL_LEGIBILITY,
-      };
-    }),
+  return totals.map(total =>
+    scaleOdds(
+      total,
+      total.value.pence === largestPence ? LARGEST_FACTOR : SMALLER_FACTOR,
+    ),
   );
 }
 
-/** The score is above 1 for an amount that is repeated, is the sum of two in a row, or is cash less change. */
-function createSupportScorer(
-  entries: readonly Entry[],
-): (pence: number) => number {
-  const amounts = entries.map(({value}) => value.pence);
-  const counts = new Map<number, number>();
-  amounts.forEach(pence => counts.set(pence, (counts.get(pence) ?? 0) + 1));
-  const sums = new Set(
-    amounts.slice(1).map((pence, index) => pence + (amounts[index] ?? 0)),
-  );
-  const tendered =
-    entries.find(({kind}) => kind === 'tendered')?.value.pence ?? 0;
-  const change = entries.find(({kind}) => kind === 'change')?.value.pence ?? 0;
+function scaleOdds(entry: Entry, factor: number): Entry {
+  return {...entry, odds: entry.odds * factor};
+}
 
-  return pence =>
-    (counts.get(pence) === 1 ? 1 : REPEATED_FACTOR) *
-    (sums.has(pence) ? SUM_FACTOR : 1) *
-    (pence === tendered - change ? CHANGE_FACTOR : 1) *
-    (pence === tendered && change > 0 ? TENDERED_FACTOR : 1);
+function createEvidence(
+  {cell, start, end, value}: Entry,
+  odds: number,
+  legibility: number,
+): Evidence<number> {
+  return {cell, start, end, value: value.pence, odds, legibility};
 }

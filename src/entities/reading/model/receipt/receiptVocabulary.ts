@@ -14,6 +14,7 @@ export type ReceiptLabelKind =
   | 'neutral';
 
 const TAX = 'vat|gst|tax';
+const EXCLUDING = 'ex|exc|excl|excluding|exclusive|before';
 
 export const RECEIPT_VOCABULARY = createVocabulary<ReceiptLabelKind>([
   {
@@ -33,24 +34,23 @@ export const RECEIPT_VOCABULARY = createVocabulary<ReceiptLabelKind>([
     kind: 'total',
     weight: 5,
     phrases:
-      'amount, amt, sale, paid, payment, fare, price, fee, charge|charged, cost, toll, purchase, due, payable, sum of, received with thanks',
+      'amount, amt, sale, paid, payment, fare, price, fee, charge|charged, cost, toll, purchase, due, payable, sum of, received with thanks the-sum-of?',
   },
   {
     kind: 'total',
     weight: 2,
     phrases: `visa|mastercard|master|amex|maestro debit|credit|sale?, debit|credit? card payment|tendered?, contactless, debit|debited,
-      apple|google pay, paypal, gross, balance`,
+      apple|google pay, paypal, tariff, gross, balance`,
   },
   {
     kind: 'subtotal',
     weight: 0.2,
-    phrases:
-      'sub total|ttl, net|nett total|amount|amt?, total net|nett, goods total?',
+    phrases: `sub total|ttl, net|nett total|amount|amt?, total net|nett, goods total?, total sales? ${EXCLUDING} of? ${TAX}`,
   },
   {
     kind: 'adjustment',
     weight: 1,
-    phrases: `discount|discounts|disc, saving|savings|saved|save, voucher, coupon, promo|promotion|promotions, offer, deal, off,
+    phrases: `discount|discounts|disc, total? saving|savings|saved|save, voucher, coupon, promo|promotion|promotions, offer, deal, off,
       rounding|round|rnd adj|adjustment?, adj|adjustment`,
   },
   {
@@ -62,10 +62,10 @@ export const RECEIPT_VOCABULARY = createVocabulary<ReceiptLabelKind>([
   {
     kind: 'excluded',
     weight: 1,
-    phrases: `${TAX}, ex|exc|excl|excluding|exclusive|before, taxable, item|items, qty|quantity, description, litres|ltrs|volume, kwh, energy|energies,
+    phrases: `${TAX}, ${EXCLUDING}, taxable, item|items, qty|quantity, description, litre|litres|ltr|ltrs|volume, kwh, energy|energies,
       points|pts, worth, reward|rewards, loyalty, clubcard, nectar, qualifying, spend, cash back, pre auth|authorised|authorisation, limit, max|maximum, min|minimum,
       penalty, fine, up to, per, unit, rate, deposit, tip, gratuity, service|booking|admin|transaction|card|bag|delivery charge|fee,
-      previous|remaining|opening|new|card|account|available balance, gift card, lost ticket, time, duration, distance, miles, this year|month`,
+      previous|remaining|opening|new|card|account|available balance, balance after|remaining|left, gift card, lost ticket, time, duration, distance, miles, this year|month`,
   },
   {
     kind: 'neutral',

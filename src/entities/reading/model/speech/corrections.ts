@@ -1,4 +1,5 @@
-import {createPhraseMatcher, createWordSet} from './phrases';
+import {createWordSet} from '../formats/wordSet';
+import {createPhraseMatcher} from './phrases';
 import {type Match, skipWords, type Token} from './tokens';
 
 const matchMarker = createPhraseMatcher({

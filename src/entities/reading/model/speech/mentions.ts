@@ -1,7 +1,10 @@
 import {dedupeBy} from '@/shared/lib/array';
-import type {Candidate, Reading, ReadingField} from '../candidate';
-
-const MAX_CANDIDATE_COUNT = 3;
+import {
+  type Candidate,
+  MAX_CANDIDATE_COUNT,
+  type Reading,
+  type ReadingField,
+} from '../candidate';
 
 /** One occurrence of a value in a transcript. */
 export interface Mention {

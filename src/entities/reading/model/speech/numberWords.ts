@@ -1,3 +1,4 @@
+import {createWordSet} from '../formats/wordSet';
 import {getWord, type Match, type Token, tokenizeTranscript} from './tokens';
 
 const WORDS_BELOW_TWENTY =
@@ -15,6 +16,10 @@ const NUMBER_WORDS = new Map<string, number>([
   ['fourty', 40],
 ]);
 
+const NUMBER_PREFIX_WORDS = createWordSet(
+  'a oh double triple treble point hundred',
+);
+
 /** Ordinary words that a recognizer writes for a spoken digit. */
 export const DIGIT_HOMOPHONES: ReadonlyMap<string, string> = new Map([
   ['won', 'one'],
@@ -29,6 +34,9 @@ export const DIGIT_HOMOPHONES: ReadonlyMap<string, string> = new Map([
   ['ate', 'eight'],
 ]);
 
+/** What a recognizer can write for the "to" before a destination. */
+export const MISHEARD_TO_WORDS = createWordSet('2 two');
+
 /** Parses one word below a hundred, such as `seven`, `forty` or `forty-two`. */
 export function parseNumberWord(word: string): number | null {
   const [tensWord = '', unitWord, ...otherWords] = word.split('-');
@@ -38,10 +46,20 @@ export function parseNumberWord(word: string): number | null {
   return otherWords.length === 0 ? parseCompound(tensWord, unitWord) : null;
 }
 
+/** Whether `value` is said with a word such as "forty", which a units word can follow. */
+export function hasTensWord(value: number | null): boolean {
+  return value !== null && value >= 20 && value < 100;
+}
+
 export function containsNumberWord(text: string): boolean {
   return tokenizeTranscript(text).some(
     ({word}) => parseNumberWord(word) !== null,
   );
+}
+
+export function startsWithSpokenNumber(text: string): boolean {
+  const word = getWord(tokenizeTranscript(text), 0);
+  return parseNumberWord(word) !== null || NUMBER_PREFIX_WORDS.has(word);
 }
 
 /** Matches a whole number in words, such as `seventy two` or `a thousand and one`. */
@@ -98,5 +116,5 @@ function matchScaled(
 function parseCompound(tensWord: string, unitWord: string): number | null {
   const tens = NUMBER_WORDS.get(tensWord) ?? 0;
   const units = NUMBER_WORDS.get(unitWord) ?? 0;
-  return tens >= 20 && units >= 1 && units <= 9 ? tens + units : null;
+  return hasTensWord(tens) && units >= 1 && units <= 9 ? tens + units : null;
 }

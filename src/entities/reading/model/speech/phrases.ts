@@ -1,10 +1,7 @@
+import {groupBy} from '@/shared/lib/array';
 import {getKeys} from '@/shared/lib/object';
+import {createWordSet} from '../formats/wordSet';
 import {getWord, type Matcher} from './tokens';
-
-/** `words` is separated by whitespace. */
-export function createWordSet(words: string): ReadonlySet<string> {
-  return new Set(words.trim().split(/\s+/));
-}
 
 /**
  * Creates a matcher for the longest phrase in `table`, whose value is that phrase's key.
@@ -20,12 +17,7 @@ export function createPhraseMatcher<Key extends string>(
         .map(phrase => ({key, words: phrase.trim().split(/\s+/)})),
     )
     .sort((first, second) => second.words.length - first.words.length);
-  const phrasesByFirstWord = new Map<string | undefined, typeof phrases>();
-  for (const phrase of phrases) {
-    const [firstWord] = phrase.words;
-    const group = phrasesByFirstWord.get(firstWord) ?? [];
-    phrasesByFirstWord.set(firstWord, [...group, phrase]);
-  }
+  const phrasesByFirstWord = groupBy(phrases, ({words}) => words[0]);
 
   return (tokens, index) => {
     const phrase = phrasesByFirstWord

@@ -1,8 +1,9 @@
 import namecase from 'namecase';
 import {TEXT_LIMITS} from '@/shared/lib/textLimits';
+import {createWordSet} from '../formats/wordSet';
 import {findCorrectionEnd, matchWithCorrections} from './corrections';
 import {parseNumberWord} from './numberWords';
-import {createWordSet, STOP_WORDS} from './phrases';
+import {STOP_WORDS} from './phrases';
 import {
   getWord,
   type Match,

@@ -1,4 +1,5 @@
-import {createPhraseMatcher, createWordSet} from './phrases';
+import {createWordSet} from '../formats/wordSet';
+import {createPhraseMatcher} from './phrases';
 import {createToken, getWord, isFiller, type Match, type Token} from './tokens';
 
 /** "Period" is absent, because in British English it is an ordinary word. */

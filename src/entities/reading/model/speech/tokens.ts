@@ -20,8 +20,11 @@ export type Matcher<Value> = (
   index: number,
 ) => Match<Value> | null;
 
+/** Um, uh, er, erm, ah, hm and mmm, at any length. */
 const FILLER_PATTERN =
   /^(?:[Uu]+(?:m+|h+m*|rm)|[Ee]+r+m*|[Aa]h+|[Hh]m+|[Mm]m{2,})$/;
+/** A title or an initial, whose full stop does not end a clause. */
+const ABBREVIATION_PATTERN = /^(?:st|mrs?|ms|dr|[a-z])\.$/i;
 const LEADING_PUNCTUATION = '"“‘\'(#';
 const TRAILING_PUNCTUATION = '"”\').,;:!?…';
 
@@ -57,7 +60,7 @@ export function createToken(rawText: string): Token {
     startIndex++;
   }
   const text = rawText.slice(startIndex, endIndex);
-  const isAbbreviation = /^(?:st|mrs?|ms|dr|[a-z])\.$/i.test(rawText);
+  const isAbbreviation = ABBREVIATION_PATTERN.test(rawText);
   return {
     text,
     word: text.toLowerCase(),

@@ -27,12 +27,15 @@ const FEE_KINDS: StatementLabelKind[] = [
 export const SUPPLEMENT_KINDS = ['deduction', 'extra', 'expense'] as const;
 const DESCRIPTIVE_KINDS: StatementLabelKind[] = ['reference', 'reg', 'detail'];
 
+/** A reference, an amount or a date, none of which a header has. */
+const FIGURE_PATTERN = /\d{3}|\d[./]\d/;
+
 /** Returns the columns if `row` is the header of a table of jobs. */
 export function parseHeaderRow(
   page: StatementPage,
   row: readonly Cell[],
 ): Column[] | undefined {
-  if (row.some(cell => /\d{3}|\d[./]\d/.test(cell.text))) {
+  if (row.some(cell => FIGURE_PATTERN.test(cell.text))) {
     return undefined;
   }
   const headers = row.flatMap<Column & {weight: number}>(cell => {

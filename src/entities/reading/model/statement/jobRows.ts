@@ -20,7 +20,7 @@ export function selectJobRows(rows: readonly Row[]): Row[] {
   const jobRows: Row[] = [];
   for (const row of rows.filter(other => !isSummary(other))) {
     const previous = jobRows.at(-1);
-    if (previous && continues(row, previous)) {
+    if (previous && isContinuation(row, previous)) {
       jobRows.splice(-1, 1, joinRows(previous, row));
     } else if (row.reg !== null || row.references.length > 0) {
       jobRows.push(row);
@@ -38,7 +38,7 @@ function isSummary({labels, cells}: Row): boolean {
 }
 
 /** A row continues the one above if it supplies a part which that row lacks, and repeats none. */
-function continues(row: Row, previous: Row): boolean {
+function isContinuation(row: Row, previous: Row): boolean {
   const [cell] = row.cells;
   const [previousCell] = previous.cells;
   const parts = listParts(row);

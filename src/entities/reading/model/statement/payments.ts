@@ -1,4 +1,4 @@
-import type {AmountSpan} from '../labels/labeledAmounts';
+import type {AmountSpan} from '../labels/amountPage';
 import {compareReadingOrder} from '../layout/span';
 import {findColumnKind, SUPPLEMENT_KINDS} from './columns';
 import type {Row} from './rows';

@@ -3,7 +3,7 @@ import type {PlainDate} from '@/shared/lib/plainDate';
 import type {TextLine} from '@/shared/services/textRecognizer';
 import {findDates} from '../formats/date';
 import type {PayPeriod} from '../formats/payPeriod';
-import {createAmountPage} from '../labels/labeledAmounts';
+import {createAmountPage} from '../labels/amountPage';
 import {layOutLines} from '../layout/layOutLines';
 import {type RankedValue, rankValues} from '../ranking';
 import type {Column} from './columns';
@@ -16,6 +16,7 @@ import {STATEMENT_VOCABULARY, type StatementPage} from './statementVocabulary';
 
 export const MAX_STATEMENT_PAGE_COUNT = 30;
 const INFERRED_PERIOD_CONFIDENCE = 0.5;
+/** A date with three parts, the last of which is the year. */
 const FULL_DATE_PATTERN = /\w\W+\w+\W+\d+$/;
 
 /** One payment for a job. A printed row with a fee and expenses gives two lines. */

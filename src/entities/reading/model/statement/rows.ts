@@ -1,13 +1,14 @@
 import {findMaxBy} from '@/shared/lib/array';
 import type {PlainDate} from '@/shared/lib/plainDate';
-import {parseLeadingCode, repairCode} from '../formats/code';
+import {parseLeadingCode} from '../formats/code';
 import {findDates} from '../formats/date';
+import {repairCode} from '../formats/repairCode';
 import {findMatches} from '../formats/textMatch';
 import {findPostcodes, findRegistrations} from '../job/identifiers';
 import {getQuality} from '../job/occurrence';
 import {getUnlabeledOdds} from '../job/registrationOdds';
 import {createSearchTexts} from '../job/searchText';
-import type {AmountSpan} from '../labels/labeledAmounts';
+import type {AmountSpan} from '../labels/amountPage';
 import {filterLabels, type Label} from '../labels/labeledPage';
 import {findLabeledValues} from '../labels/valueSlots';
 import type {Cell} from '../layout/page';

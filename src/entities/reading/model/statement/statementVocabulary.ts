@@ -1,4 +1,4 @@
-import type {AmountPage} from '../labels/labeledAmounts';
+import type {AmountPage} from '../labels/amountPage';
 import {createVocabulary} from '../labels/vocabulary';
 
 export type StatementLabelKind =

@@ -1,4 +1,4 @@
-import type {AmountSpan} from '../labels/labeledAmounts';
+import type {AmountSpan} from '../labels/amountPage';
 import type {Label} from '../labels/labeledPage';
 import {findRowNeighbor} from '../layout/neighbors';
 import {getSpanExtent} from '../layout/span';

@@ -1,4 +1,5 @@
 import type {PlainDate} from '@/shared/lib/plainDate';
+import {isCurrentRegistration} from '../../formats/registration';
 import {findCorrectionEnd} from '../corrections';
 import {STOP_WORDS} from '../phrases';
 import {matchName} from '../readSpokenName';
@@ -10,7 +11,6 @@ import {listSpellings} from './spellings';
 import {
   createRegistrationFormat,
   createUnlabeledRegistrationFormat,
-  isCurrentRegistration,
   POSTCODE_FORMAT,
   type SpokenFormat,
   TO_POSTCODE_FORMAT,
@@ -97,7 +97,9 @@ function matchUnlabeledRegistration(
 ): Match<string[]> | null {
   // "On 12 May" is not ON12 MAY.
   const text = tokens[index]?.text ?? '';
-  return /^.[a-z]$/.test(text) && STOP_WORDS.has(text.toLowerCase())
+  const isTwoLetterWord =
+    /^.[a-z]$/.test(text) && STOP_WORDS.has(text.toLowerCase());
+  return isTwoLetterWord
     ? null
     : matchFormat(tokens, index, createUnlabeledRegistrationFormat(today));
 }

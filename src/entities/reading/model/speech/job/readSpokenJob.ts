@@ -10,14 +10,21 @@ import {
   matchUnlabeledValue,
   type PostcodeField,
 } from './fieldMatches';
+import {restoreMisheardTo} from './misheardTo';
 import {type Segment, splitSegments} from './segments';
 
 /** Reads a phrase such as "job 44719, reg alpha bravo one two charlie delta echo, from LS1 4AP to M17 1AB". */
 export function readSpokenJob(transcript: string, today: PlainDate): Reading {
-  const mentions = splitSegments(tokenizeJobTranscript(transcript)).flatMap(
-    segment => readSegment(segment, today),
-  );
-  const {postcode, ...reading} = rankMentions(mentions);
+  const tokens = tokenizeJobTranscript(transcript);
+  const literalReading = readTokens(tokens, today);
+  // In "job four seven nine two M17 1AB", the 2 is more likely the missing "to" than a digit.
+  const lacksTo = literalReading.postcode && !literalReading.dropoffPostcode;
+  const {postcode, ...reading} = lacksTo
+    ? addCodeRunnersUp(
+        readTokens(restoreMisheardTo(tokens), today),
+        literalReading,
+      )
+    : literalReading;
   // In "LS1 4AP to M17 1AB", the unlabeled postcode can only be the pickup.
   if (postcode && reading.dropoffPostcode) {
     reading.pickupPostcode ??= postcode.map(({value}) => ({
@@ -26,6 +33,26 @@ export function readSpokenJob(transcript: string, today: PlainDate): Reading {
     }));
   }
   return reading;
+}
+
+function readTokens(tokens: readonly Token[], today: PlainDate): Reading {
+  return rankMentions(
+    splitSegments(tokens).flatMap(segment => readSegment(segment, today)),
+  );
+}
+
+/** Lets the driver choose the code that ends in the 2 after all. */
+function addCodeRunnersUp(
+  reading: Reading,
+  {jobNumber = [], authCode = [], tradePlate = []}: Reading,
+): Reading {
+  const candidates = [
+    ...Object.values(reading),
+    jobNumber,
+    authCode,
+    tradePlate,
+  ].flat();
+  return rankMentions(candidates.map(candidate => ({candidate})));
 }
 
 function tokenizeJobTranscript(transcript: string): Token[] {

@@ -1,4 +1,5 @@
-import {createPhraseMatcher, createWordSet, STOP_WORDS} from '../phrases';
+import {createWordSet} from '../../formats/wordSet';
+import {createPhraseMatcher, STOP_WORDS} from '../phrases';
 import {getWord, type Match, skipWords, type Token} from '../tokens';
 import {isWrittenWhole} from './codeParts';
 import {listSpellings} from './spellings';
@@ -41,6 +42,7 @@ const LINKING_WORDS = createWordSet(
   "number number's numbers hash name name's is was it's its that's called reads",
 );
 const CONNECTING_WORDS = createWordSet('to be for I');
+const MAX_QUALIFIER_WORD_COUNT = 4;
 
 export function splitSegments(tokens: readonly Token[]): Segment[] {
   let segment: Segment = {label: null, tokens: []};
@@ -94,7 +96,9 @@ function findValueStart(
   labelEndIndex: number,
 ): number {
   const index = skipWords(tokens, labelEndIndex, LINKING_WORDS);
-  const nextWords = tokens.slice(index, index + 4).map(({word}) => word);
+  const nextWords = tokens
+    .slice(index, index + MAX_QUALIFIER_WORD_COUNT)
+    .map(({word}) => word);
   const hasQualifier = /^(?:for|on) (?:this|that|the|it)\b/.test(
     nextWords.join(' '),
   );

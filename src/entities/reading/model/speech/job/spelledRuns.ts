@@ -7,9 +7,11 @@ import type {SpokenFormat} from './spokenFormats';
 
 /** Bounds the search, which would otherwise be exponential in the number of homophones. */
 const BEAM_WIDTH = 8;
+/** In tokens. Ranks a run that ends in the next phrase just below the same run without its last token. */
+const NEXT_PHRASE_PENALTY = 1.5;
 
 /** Each token is searched from many starts and for several formats. */
-const continuationCache = new WeakMap<Token, Spelling[]>();
+const continuationCache = new WeakMap<readonly Token[], Spelling[][]>();
 
 /** Lists the readings of every run of spelled tokens from `startIndex`, shortest first. */
 export function listRuns(
@@ -39,18 +41,16 @@ function listContinuations(
   tokens: readonly Token[],
   index: number,
 ): Spelling[] {
-  const token = tokens[index];
-  if (!token || findCorrectionEnd(tokens, index) !== null) {
-    return [];
-  }
-  const continuations =
-    continuationCache.get(token) ??
-    listSpellings(tokens, index).map(spelling => ({
-      ...spelling,
-      value: compactIdentifier(spelling.value),
-    }));
-  continuationCache.set(token, continuations);
-  return continuations;
+  const continuationsByIndex = continuationCache.get(tokens) ?? [];
+  continuationCache.set(tokens, continuationsByIndex);
+  continuationsByIndex[index] ??=
+    findCorrectionEnd(tokens, index) === null
+      ? listSpellings(tokens, index).map(spelling => ({
+          ...spelling,
+          value: compactIdentifier(spelling.value),
+        }))
+      : [];
+  return continuationsByIndex[index];
 }
 
 /** Of the valid runs, prefers the one that reaches furthest, then the least ambiguous. */
@@ -82,9 +82,10 @@ export function selectBestRuns(
   return {value: bestRuns.map(run => run.value), endIndex: bestRun.endIndex};
 }
 
-/** A run that ends in the next phrase ranks just below the same run without its last token. */
 function getReach(tokens: readonly Token[], run: Spelling): number {
-  return endsInNextPhrase(tokens, run) ? run.endIndex - 1.5 : run.endIndex;
+  return endsInNextPhrase(tokens, run)
+    ? run.endIndex - NEXT_PHRASE_PENALTY
+    : run.endIndex;
 }
 
 /** True for the "to" of "ABC 123 to Leeds". */

@@ -1,4 +1,9 @@
-import {DIGIT_HOMOPHONES, matchCardinal, parseNumberWord} from '../numberWords';
+import {
+  DIGIT_HOMOPHONES,
+  hasTensWord,
+  matchCardinal,
+  parseNumberWord,
+} from '../numberWords';
 import {createPhraseMatcher, STOP_WORDS} from '../phrases';
 import {getWord, type Match, type Token} from '../tokens';
 import {matchLetterHomophone, matchLetterWord} from './letterWords';
@@ -10,6 +15,8 @@ const matchExampleLink = createPhraseMatcher({
 
 /** Letters and digits as a recognizer writes them, with its separators: `AB12`, `75,521`, `10:45`. */
 const WRITTEN_CODE_PATTERN = /^[a-z\d][a-z\d.,:/-]*$/;
+/** Has a digit, has single letters joined as in `s.f`, or has no vowel. */
+const NON_WORD_PATTERN = /\d|^.[.-].\b|^[^aeiouy]+$/;
 const MAX_LETTER_GROUP_LENGTH = 3;
 
 /** Matches "B for Bravo" or "M as in mother". */
@@ -53,7 +60,7 @@ export function matchWrittenCode(
   const isCode =
     word.length === 1
       ? !STOP_WORDS.has(word)
-      : tokens[index]?.text === value || /\d|^.[.-].\b|^[^aeiouy]+$/.test(word);
+      : tokens[index]?.text === value || NON_WORD_PATTERN.test(word);
   return isCode && WRITTEN_CODE_PATTERN.test(word)
     ? {value: value.replace(/[.,:]/g, ''), endIndex: index + 1}
     : null;
@@ -73,7 +80,7 @@ export function listNumberReadings(
   }
   const {value, endIndex} = cardinal;
   const reading = {value: String(value), endIndex};
-  if (value < 20 || value > 99) {
+  if (!hasTensWord(value)) {
     return [reading];
   }
   const units = value % 10;

@@ -1,14 +1,12 @@
-function getShape(characters: string): string {
-  return characters.replace(/[A-Z]/g, 'A').replace(/\d/g, '9');
-}
+import {classifyCharacters} from '../../layout/wordBoundary';
 
 /**
  * Lists the results of overwriting part of `original` with `replacement`, as in "AB12 CDE, sorry, CDF".
  * Letters overwrite letters and digits overwrite digits. The smallest change is first, then the latest.
  */
 export function listSplices(original: string, replacement: string): string[] {
-  const originalShape = getShape(original);
-  const replacementShape = getShape(replacement);
+  const originalShape = classifyCharacters(original);
+  const replacementShape = classifyCharacters(replacement);
   const splices: string[] = [];
   for (let start = original.length - 1; start >= 0; start--) {
     const end = start + replacement.length;

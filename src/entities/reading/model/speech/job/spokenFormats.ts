@@ -2,8 +2,12 @@ import type {PlainDate} from '@/shared/lib/plainDate';
 import {parsePostcode} from '@contract/postcode';
 import {formatRegistration} from '@contract/registration';
 import {parseVin, VIN_LENGTH} from '@contract/vin';
-import {scorePostcode} from '../../formats/postcode';
-import {scoreRegistration} from '../../formats/registration';
+import {MAX_POSTCODE_LENGTH, scorePostcode} from '../../formats/postcode';
+import {
+  isCurrentRegistration,
+  MAX_UK_REGISTRATION_LENGTH,
+  scoreRegistration,
+} from '../../formats/registration';
 import type {Spelling} from './spellings';
 
 /** Adapts one of the scanner's grammars to speech, which confuses only O with 0. */
@@ -15,19 +19,17 @@ export interface SpokenFormat {
   parse(spelling: Spelling): string | null;
 }
 
-/** Without spaces, of both a UK registration and a postcode. */
-const MAX_LENGTH = 7;
-/** Only the current registration format scores higher. */
-const OLDER_FORMAT_PLAUSIBILITY = 0.5;
+/** A maker's code, which has a letter first or second, and a serial number. */
+const UNLABELED_VIN_PATTERN = /^\d?[A-Z].*\d{4}$/;
 
 export const POSTCODE_FORMAT: SpokenFormat = {
-  maxLength: MAX_LENGTH,
+  maxLength: MAX_POSTCODE_LENGTH,
   parse: ({value}) => parseSpokenPostcode(value),
 };
 
 /** A recognizer often writes the "to" between two postcodes as 2. */
 export const TO_POSTCODE_FORMAT: SpokenFormat = {
-  maxLength: MAX_LENGTH + 1,
+  maxLength: MAX_POSTCODE_LENGTH + 1,
   parse: ({value}) => parseSpokenPostcode(value.replace(/^2/, '')),
 };
 
@@ -40,7 +42,7 @@ export const VIN_FORMAT: SpokenFormat = {
 export const UNLABELED_VIN_FORMAT: SpokenFormat = {
   maxLength: VIN_LENGTH,
   parse: spelling =>
-    /^\d?[A-Z].*\d{4}$/.test(spelling.value)
+    UNLABELED_VIN_PATTERN.test(spelling.value)
       ? VIN_FORMAT.parse(spelling)
       : null,
 };
@@ -48,10 +50,10 @@ export const UNLABELED_VIN_FORMAT: SpokenFormat = {
 /** Accepts any UK shape, even with letters that DVLA does not issue. */
 export function createRegistrationFormat(today: PlainDate): SpokenFormat {
   return {
-    maxLength: MAX_LENGTH,
+    maxLength: MAX_UK_REGISTRATION_LENGTH,
     hasValidPrefixes: true,
     parse: ({value}) =>
-      findRegistration(value, today, 0) ??
+      listZeroVariants(value).find(reg => isUkRegistration(reg, today)) ??
       (formatRegistration(value) === value ? null : value),
   };
 }
@@ -61,32 +63,21 @@ export function createUnlabeledRegistrationFormat(
   today: PlainDate,
 ): SpokenFormat {
   return {
-    maxLength: MAX_LENGTH,
+    maxLength: MAX_UK_REGISTRATION_LENGTH,
     parse({value, ambiguity}) {
-      const threshold = ambiguity > 0 ? OLDER_FORMAT_PLAUSIBILITY : 0;
+      const isAccepted =
+        ambiguity > 0 ? isCurrentRegistration : isUkRegistration;
       // LS26 0JE is a postcode, and not the registration LS26 OJE.
       const hasInwardCode = /0[A-Z]{2}$/.test(value);
-      return value.length === MAX_LENGTH && !hasInwardCode
-        ? findRegistration(value, today, threshold)
+      return value.length === MAX_UK_REGISTRATION_LENGTH && !hasInwardCode
+        ? (listZeroVariants(value).find(reg => isAccepted(reg, today)) ?? null)
         : null;
     },
   };
 }
 
-export function isCurrentRegistration(reg: string, today: PlainDate): boolean {
-  return scoreRegistration(reg, today) > OLDER_FORMAT_PLAUSIBILITY;
-}
-
-function findRegistration(
-  characters: string,
-  today: PlainDate,
-  plausibilityThreshold: number,
-): string | null {
-  return (
-    listZeroVariants(characters).find(
-      reg => scoreRegistration(reg, today) > plausibilityThreshold,
-    ) ?? null
-  );
+function isUkRegistration(reg: string, today: PlainDate): boolean {
+  return scoreRegistration(reg, today) > 0;
 }
 
 function parseSpokenPostcode(characters: string): string | null {

@@ -1,4 +1,5 @@
-import {createPhraseMatcher, createWordSet} from '../phrases';
+import {createWordSet} from '../../formats/wordSet';
+import {createPhraseMatcher} from '../phrases';
 import {getWord, type Match, type Token} from '../tokens';
 import {matchDistance} from './distances';
 import {matchClockTime, matchNumberPair} from './numberPairs';
@@ -12,6 +13,8 @@ export const COST_WORDS = createWordSet(
   'cost costs costing fare fair price paid spent charged total',
 );
 const COST_LINKING_WORDS = createWordSet('me us was is of about around');
+/** In tokens. Enough for "cost me about twelve". */
+const MAX_COST_WORD_DISTANCE = 3;
 
 const matchBanknote = createPhraseMatcher({
   '500': 'a fiver, fiver, a fiverr, fiverr',
@@ -134,7 +137,7 @@ function matchTrailingPence(
 
 function followsCostWord(tokens: readonly Token[], index: number): boolean {
   const previousWord = tokens
-    .slice(Math.max(0, index - 3), index)
+    .slice(Math.max(0, index - MAX_COST_WORD_DISTANCE), index)
     .filter(({word}) => !COST_LINKING_WORDS.has(word))
     .at(-1)?.word;
   return COST_WORDS.has(previousWord ?? '');

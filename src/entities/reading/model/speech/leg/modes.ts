@@ -1,5 +1,6 @@
 import type {LegMode} from '@/entities/leg/model/leg';
-import {createPhraseMatcher, createWordSet} from '../phrases';
+import {createWordSet} from '../../formats/wordSet';
+import {createPhraseMatcher} from '../phrases';
 import {getWord, type Match, type Token} from '../tokens';
 
 const matchModeName = createPhraseMatcher<LegMode>({

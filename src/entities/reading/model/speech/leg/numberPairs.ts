@@ -1,5 +1,5 @@
-import {parseNumberWord} from '../numberWords';
-import {createWordSet} from '../phrases';
+import {createWordSet} from '../../formats/wordSet';
+import {hasTensWord, parseNumberWord} from '../numberWords';
 import {getWord, type Match, type Token} from '../tokens';
 import {matchDistance} from './distances';
 import {matchDigits} from './numbers';
@@ -19,6 +19,8 @@ const WORDS_AFTER_TIME = createWordSet(
   'train bus coach flight ferry tram service departure this tonight',
 );
 const FARE_WORDS = createWordSet('fare fair ticket');
+const MAX_HOUR = 23;
+const MAX_MINUTE = 59;
 
 /** Matches "seven sixty", "7 60", "7.60" or "7:60". */
 export function matchNumberPair(
@@ -49,8 +51,8 @@ function matchMinorPart(
   }
   if (matchDistance(tokens, index)) {
     // In "eight fifty three miles", only "three" can be the distance.
-    const tens = parseNumberWord(getWord(tokens, index)) ?? 0;
-    return tens >= 20 && matchDistance(tokens, index + 1)
+    const tens = parseNumberWord(getWord(tokens, index));
+    return hasTensWord(tens) && matchDistance(tokens, index + 1)
       ? {value: String(tens), endIndex: index + 1}
       : null;
   }
@@ -64,7 +66,11 @@ export function matchClockTime(
   index: number,
 ): Match<NumberPair> | null {
   const pair = matchNumberPair(tokens, index);
-  if (!pair || Number(pair.value.major) > 23 || Number(pair.value.minor) > 59) {
+  if (
+    !pair ||
+    Number(pair.value.major) > MAX_HOUR ||
+    Number(pair.value.minor) > MAX_MINUTE
+  ) {
     return null;
   }
   const nextWord = getWord(tokens, pair.endIndex);

@@ -1,6 +1,7 @@
 import {parseDecimalDigits} from '@/shared/lib/decimal';
+import {createWordSet} from '../../formats/wordSet';
 import {matchCardinal} from '../numberWords';
-import {createPhraseMatcher, createWordSet} from '../phrases';
+import {createPhraseMatcher} from '../phrases';
 import {getWord, type Match, type Token} from '../tokens';
 
 const ZERO_WORDS = createWordSet('oh o');

@@ -1,7 +1,8 @@
 import {TEXT_LIMITS} from '@/shared/lib/textLimits';
 import {parsePostcode} from '@contract/postcode';
+import {createWordSet} from '../../formats/wordSet';
 import {findCorrectionEnd} from '../corrections';
-import {createWordSet, STOP_WORDS} from '../phrases';
+import {STOP_WORDS} from '../phrases';
 import {
   getWord,
   isCapitalized,

@@ -1,12 +1,11 @@
-import {createWordSet} from '../phrases';
+import {createWordSet} from '../../formats/wordSet';
+import {MISHEARD_TO_WORDS} from '../numberWords';
 import {getWord, type Match, type Token} from '../tokens';
 import {matchPlace} from './places';
 import {matchUnit} from './units';
 
 const ORIGIN_WORDS = createWordSet('from left leaving departing');
 const DESTINATION_WORDS = createWordSet('to into towards too');
-/** What a recognizer can write for the "to" between two places. */
-const MISHEARD_DESTINATION_WORDS = createWordSet('2 two');
 const DIRECTION_WORDS = createWordSet('back up down over out');
 
 /** Matches "from Leeds". */
@@ -43,7 +42,7 @@ export function matchDestination(
   const word = getWord(tokens, index);
   return DESTINATION_WORDS.has(word) ||
     (followsOrigin &&
-      MISHEARD_DESTINATION_WORDS.has(word) &&
+      MISHEARD_TO_WORDS.has(word) &&
       !matchUnit(tokens, index + 1))
     ? matchPlace(tokens, index + 1)
     : null;

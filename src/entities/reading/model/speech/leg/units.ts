@@ -1,4 +1,4 @@
-import {DIGIT_HOMOPHONES, parseNumberWord} from '../numberWords';
+import {DIGIT_HOMOPHONES, hasTensWord, parseNumberWord} from '../numberWords';
 import {createPhraseMatcher} from '../phrases';
 import {
   getWord,
@@ -16,17 +16,23 @@ export const matchUnit = createPhraseMatcher({
   count: 'stops, changes, people, tickets, litres, liters, gallons, times',
 });
 
+/** "Between Leeds and York". */
+const BETWEEN_PLACES_PATTERN = /\bbetween ((?:\S+ ){1,4}?)and /gi;
+/** "80p", "12km". */
+const ATTACHED_UNIT_PATTERN =
+  /(\d)(p|pence|quid|pounds?|km|k|mi|miles?|am|pm|½)(?!\w)/g;
+/** "Three-mile", "two-and-a-half". */
+const UNIT_HYPHEN_PATTERN =
+  /-(?=mile|pound|minute|kilomet|and-a-|a-half|half)/g;
+
 /** Tokenizes with each unit as a token of its own, and each misheard digit as a number word. */
 export function tokenizeLegTranscript(transcript: string): Token[] {
   const tokens = tokenizeTranscript(
     transcript
-      .replace(/\bbetween ((?:\S+ ){1,4}?)and /gi, 'from $1to ')
+      .replace(BETWEEN_PLACES_PATTERN, 'from $1to ')
       .replace(/£/g, ' £ ')
-      .replace(
-        /(\d)(p|pence|quid|pounds?|km|k|mi|miles?|am|pm|½)(?!\w)/g,
-        '$1 $2',
-      )
-      .replace(/-(?=mile|pound|minute|kilomet|and-a-|a-half|half)/g, ' '),
+      .replace(ATTACHED_UNIT_PATTERN, '$1 $2')
+      .replace(UNIT_HYPHEN_PATTERN, ' '),
   );
   return tokens.map((token, index) => {
     const numberWord = DIGIT_HOMOPHONES.get(token.word);
@@ -39,13 +45,13 @@ export function tokenizeLegTranscript(transcript: string): Token[] {
 /** True for "for pounds", "ate fifty", "to point five", "point for" and "to and a half". */
 function isInNumber(tokens: readonly Token[], index: number): boolean {
   const nextWords = tokens.slice(index + 1, index + 4).map(({word}) => word);
-  const [nextWord, secondWord = ''] = nextWords;
+  const [nextWord = '', secondWord = ''] = nextWords;
   // Mile End and Pound Lane are places.
   const isNextCapitalized = isCapitalized(tokens[index + 1]);
   // "For fifty" is left alone, because it also introduces a price.
   const startsPair =
     getWord(tokens, index) !== 'for' &&
-    (parseNumberWord(nextWord ?? '') ?? 0) >= 20 &&
+    hasTensWord(parseNumberWord(nextWord)) &&
     !matchUnit(tokens, index + 2);
   return (
     startsPair ||

@@ -1,0 +1,4 @@
+/** `words` is separated by whitespace. */
+export function createWordSet(words: string): ReadonlySet<string> {
+  return new Set(words.trim().split(/\s+/));
+}
