@@ -1,11 +1,12 @@
 import {readSpokenJob} from '@/entities/reading/model/speech/job/readSpokenJob';
 import {addKnownValues} from '@/features/job-form/model/addKnownValues';
 import {SAMPLE_LOCATIONS} from '../../dev/sampleData/sampleLocations';
+import {TODAY} from './support';
 
 const location = SAMPLE_LOCATIONS[0]!;
 
 function readWithKnownValues(transcript: string) {
-  return addKnownValues(readSpokenJob(transcript, '2027-01-20'), {
+  return addKnownValues(readSpokenJob(transcript, TODAY), {
     savedLocations: [location],
     coordinatorNames: ['Stephen Clarke'],
   });

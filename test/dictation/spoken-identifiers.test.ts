@@ -1,8 +1,4 @@
-import {readSpeech} from '../../dev/readers/readSpeech';
-
-function readPhrase(heard: string) {
-  return readSpeech({target: 'job', heard}, '2027-01-20');
-}
+import {readPhrase} from './support';
 
 test.each([
   ['reg NO 12 JOB', {reg: 'NO12JOB'}],
@@ -48,7 +44,7 @@ test.each([
   ['reg M A O 9 T T X', {reg: 'MA09TTX'}],
   ['reg V O sixty two F four foxtrot A B', {reg: 'VO62FAB'}],
 ])('reads the registration: %s', (heard, expected) => {
-  expect(readPhrase(heard)).toEqual(expected);
+  expect(readPhrase('job', heard)).toEqual(expected);
 });
 
 test.each([
@@ -84,6 +80,7 @@ test.each([
   ['job won to three', {jobNumber: '123'}],
   ['job 3 0 O 7', {jobNumber: '3007'}],
   ['job TR for five six', {jobNumber: 'TR456'}],
+  ['job BCA123D', {jobNumber: 'BCA123D'}],
   ['job 5521B', {jobNumber: '5521B'}],
   ['job 44719 for Sarah', {jobNumber: '44719'}],
   ['job 8812 two cars', {jobNumber: '8812'}],
@@ -98,5 +95,5 @@ test.each([
   ['auth code nine oh seven to', {authCode: '9072'}],
   ['no auth code job 4410', {jobNumber: '4410'}],
 ])('reads the code: %s', (heard, expected) => {
-  expect(readPhrase(heard)).toEqual(expected);
+  expect(readPhrase('job', heard)).toEqual(expected);
 });

@@ -1,8 +1,4 @@
-import {readSpeech} from '../../dev/readers/readSpeech';
-
-function readPhrase(heard: string) {
-  return readSpeech({target: 'job', heard}, '2027-01-20');
-}
+import {readPhrase} from './support';
 
 test.each([
   ['reg ab12cde job 5521', {jobNumber: '5521', reg: 'AB12CDE'}],
@@ -85,7 +81,7 @@ test.each([
   ],
   ['co-ordinator victor charlie', {coordinatorName: 'Victor Charlie'}],
 ])('separates the fields: %s', (heard, expected) => {
-  expect(readPhrase(heard)).toEqual(expected);
+  expect(readPhrase('job', heard)).toEqual(expected);
 });
 
 test.each([
@@ -128,12 +124,13 @@ test.each([
     {pickupPostcode: 'LS1 4AP', dropoffPostcode: 'M17 1AD'},
   ],
 ])('applies the correction: %s', (heard, expected) => {
-  expect(readPhrase(heard)).toEqual(expected);
+  expect(readPhrase('job', heard)).toEqual(expected);
 });
 
 test.each([
   'reg AB12 CD',
   'on 12 May',
+  'bay 123 a',
   'this job is a nightmare',
   "I've got a job to do tomorrow",
   'from Leeds to Manchester',
@@ -147,5 +144,5 @@ test.each([
   'the job sheet is in the car',
   'be there at 10 to 4',
 ])('offers nothing for: %s', heard => {
-  expect(readPhrase(heard)).toEqual({});
+  expect(readPhrase('job', heard)).toEqual({});
 });

@@ -1,8 +1,4 @@
-import {readSpeech} from '../../dev/readers/readSpeech';
-
-function readPhrase(heard: string) {
-  return readSpeech({target: 'leg', heard}, '2027-01-20');
-}
+import {readPhrase} from './support';
 
 test.each([
   [
@@ -227,7 +223,7 @@ test.each([
     {mode: 'taxi', fromText: '14 Wharf Road', toText: 'Derby', costPence: 700},
   ],
 ])('separates the fields: %s', (heard, expected) => {
-  expect(readPhrase(heard)).toEqual(expected);
+  expect(readPhrase('leg', heard)).toEqual(expected);
 });
 
 test.each([
@@ -252,7 +248,7 @@ test.each([
     {mode: 'bus', toText: 'York', costPence: 1200},
   ],
 ])('applies the correction: %s', (heard, expected) => {
-  expect(readPhrase(heard)).toEqual(expected);
+  expect(readPhrase('leg', heard)).toEqual(expected);
 });
 
 test.each([
@@ -261,5 +257,5 @@ test.each([
   'Nice weather today',
   'what time is it',
 ])('offers nothing for: %s', heard => {
-  expect(readPhrase(heard)).toEqual({});
+  expect(readPhrase('leg', heard)).toEqual({});
 });

@@ -1,8 +1,4 @@
-import {readSpeech} from '../../dev/readers/readSpeech';
-
-function readPhrase(heard: string) {
-  return readSpeech({target: 'name', heard}, '2027-01-20');
-}
+import {readPhrase} from './support';
 
 test.each([
   ["james o'connor", "James O'Connor"],
@@ -38,7 +34,7 @@ test.each([
   ['émilie durand', 'Émilie Durand'],
   ["it's a guy called pete", 'Pete'],
 ])('reads and capitalizes the name: %s', (heard, expected) => {
-  expect(readPhrase(heard).coordinatorName).toBe(expected);
+  expect(readPhrase('name', heard).coordinatorName).toBe(expected);
 });
 
 test.each([
@@ -46,7 +42,7 @@ test.each([
   ["kelly no wait it's kerry walsh", 'Kerry Walsh'],
   ['Sarah Lloyd, sorry, Sarah Floyd.', 'Sarah Floyd'],
 ])('a correction replaces the name: %s', (heard, expected) => {
-  expect(readPhrase(heard).coordinatorName).toBe(expected);
+  expect(readPhrase('name', heard).coordinatorName).toBe(expected);
 });
 
 test.each([
@@ -60,5 +56,5 @@ test.each([
   'Erm.',
   'never mind',
 ])('offers nothing for: %s', heard => {
-  expect(readPhrase(heard)).toEqual({});
+  expect(readPhrase('name', heard)).toEqual({});
 });

@@ -1,9 +1,5 @@
 import {appendSpokenNotes} from '@/entities/reading/model/speech/spokenNotes';
-import {readSpeech} from '../../dev/readers/readSpeech';
-
-function readPhrase(heard: string) {
-  return readSpeech({target: 'notes', heard}, '2027-01-20');
-}
+import {readPhrase} from './support';
 
 test.each([
   ['no buses on sunday', 'No buses on Sunday'],
@@ -58,11 +54,11 @@ test.each([
   ['iPhone died so no photo', 'iPhone died so no photo'],
   ['The dash was scratched', 'The dash was scratched'],
 ])('formats the notes: %s', (heard, expected) => {
-  expect(readPhrase(heard).notes).toBe(expected);
+  expect(readPhrase('notes', heard).notes).toBe(expected);
 });
 
 test.each(['um'])('offers nothing for: %s', heard => {
-  expect(readPhrase(heard)).toEqual({});
+  expect(readPhrase('notes', heard)).toEqual({});
 });
 
 test.each([

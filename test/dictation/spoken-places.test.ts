@@ -1,8 +1,4 @@
-import {readSpeech} from '../../dev/readers/readSpeech';
-
-function readPhrase(heard: string) {
-  return readSpeech({target: 'leg', heard}, '2027-01-20');
-}
+import {readPhrase} from './support';
 
 test.each([
   [
@@ -45,5 +41,5 @@ test.each([
     {mode: 'train', fromText: 'Leeds', toText: 'York'},
   ],
 ])('reads the route: %s', (heard, expected) => {
-  expect(readPhrase(heard)).toEqual(expected);
+  expect(readPhrase('leg', heard)).toEqual(expected);
 });

@@ -1,8 +1,4 @@
-import {readSpeech} from '../../dev/readers/readSpeech';
-
-function readPhrase(heard: string) {
-  return readSpeech({target: 'job', heard}, '2027-01-20');
-}
+import {readPhrase} from './support';
 
 test.each([
   ['from so 14 3 tj', {pickupPostcode: 'SO14 3TJ'}],
@@ -82,5 +78,5 @@ test.each([
   ],
   ['from SW1 1st', {pickupPostcode: 'SW1 1ST'}],
 ])('reads the route: %s', (heard, expected) => {
-  expect(readPhrase(heard)).toEqual(expected);
+  expect(readPhrase('job', heard)).toEqual(expected);
 });

@@ -1,8 +1,4 @@
-import {readSpeech} from '../../dev/readers/readSpeech';
-
-function readPhrase(heard: string) {
-  return readSpeech({target: 'leg', heard}, '2027-01-20');
-}
+import {readPhrase} from './support';
 
 test.each([
   ['taxi 12 pounds 40', {mode: 'taxi', costPence: 1240}],
@@ -53,5 +49,5 @@ test.each([
   ['walked 1 and a half miles', {mode: 'walk', distanceMiles: 1.5}],
   ['walked 2 1/2 miles', {mode: 'walk', distanceMiles: 2.5}],
 ])('reads the cost and distance: %s', (heard, expected) => {
-  expect(readPhrase(heard)).toEqual(expected);
+  expect(readPhrase('leg', heard)).toEqual(expected);
 });

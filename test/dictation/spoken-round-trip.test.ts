@@ -1,11 +1,9 @@
 import fc from 'fast-check';
 import {parsePostcode} from '@contract/postcode';
 import {parseRegistration} from '@contract/registration';
-import {readSpeech} from '../../dev/readers/readSpeech';
 import {createRandom} from '../../dev/sampleData/random';
 import {speakCode, speakNumber} from '../../dev/sampleData/spokenPhrases';
-
-const TODAY = '2027-01-20';
+import {readPhrase} from './support';
 
 const postcodeArbitrary = fc.stringMatching(
   /^(?:AB|B|CO|DE|E|IP|LL|LS|M|OX|SO|W|YO)[1-9]\d? \d[ABD-HJLNP-UW-Z]{2}$/,
@@ -42,7 +40,7 @@ test('a job is read in any order and any style of spelling', () => {
         ];
         const heard = order.map(index => phrases[index]).join(' ');
 
-        expect({heard, ...readSpeech({target: 'job', heard}, TODAY)}).toEqual({
+        expect({heard, ...readPhrase('job', heard)}).toEqual({
           heard,
           ...job,
           reg: parseRegistration(job.reg),
@@ -79,7 +77,7 @@ test('a leg is read in any order and any style of cost', () => {
         ];
         const heard = order.map(index => phrases[index]).join(' ');
 
-        expect({heard, ...readSpeech({target: 'leg', heard}, TODAY)}).toEqual({
+        expect({heard, ...readPhrase('leg', heard)}).toEqual({
           heard,
           ...leg,
           mode: 'taxi',
@@ -105,7 +103,7 @@ test('any sequence of words gives only valid values', () => {
       fc.constantFrom('name', 'notes', 'job', 'leg'),
       fc.array(wordArbitrary, {maxLength: 30, size: 'max'}),
       (target, words) => {
-        const values = readSpeech({target, heard: words.join(' ')}, TODAY);
+        const values = readPhrase(target, words.join(' '));
 
         const invalidEntries = Object.entries(values).filter(
           ([field, value]) =>

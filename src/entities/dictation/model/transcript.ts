@@ -1,4 +1,7 @@
-import {containsNumberWord} from '@/entities/reading/model/speech/numberWords';
+import {
+  containsNumberWord,
+  startsWithSpokenNumber,
+} from '@/entities/reading/model/speech/numberWords';
 import {joinNonEmpty} from '@/shared/lib/text';
 
 /** The words of one dictation, which can span several recognizer sessions. */
@@ -7,6 +10,9 @@ export interface Transcript {
   /** The words that the recognizer may still revise. */
   hypothesis: string;
 }
+
+/** A hypothesis shorter than this fraction of the previous one is a revision only if it has digits for words. */
+const MIN_REVISION_RATIO = 0.5;
 
 export const EMPTY_TRANSCRIPT: Transcript = {committedText: '', hypothesis: ''};
 
@@ -38,10 +44,20 @@ export function applyHypothesis(
     : transcript;
 }
 
-/** A revision halves the text only by turning number words into digits. */
 function isRevision(previous: string, next: string): boolean {
   return (
-    next.length * 2 >= previous.length ||
-    (containsNumberWord(previous) && /\d/.test(next))
+    next.length >= MIN_REVISION_RATIO * previous.length ||
+    isRewrittenInDigits(previous, next)
+  );
+}
+
+/** True for "job 447" after "job four four seven", but not for "LS1", which starts the next phrase. */
+function isRewrittenInDigits(previous: string, next: string): boolean {
+  const hasSameStart =
+    previous.charAt(0).toLowerCase() === next.charAt(0).toLowerCase();
+  return (
+    /\d/.test(next) &&
+    containsNumberWord(previous) &&
+    (hasSameStart || startsWithSpokenNumber(previous))
   );
 }

@@ -1,5 +1,5 @@
 import type {Candidate, Reading} from '@/entities/reading/model/candidate';
-import {dedupeBy} from '@/shared/lib/array';
+import {dedupeBy, groupBy} from '@/shared/lib/array';
 import type {ScannableField} from './scanTarget';
 
 /** The most that a postcode can score as the pickup when the page does not say which stop it is. */
@@ -53,10 +53,5 @@ export function swapStop(candidate: Candidate): Candidate {
 
 /** Preserves the order of the fields and of each field's candidates. */
 export function groupByField(candidates: readonly Candidate[]): Reading {
-  return Object.fromEntries(
-    candidates.map(({field}) => [
-      field,
-      candidates.filter(candidate => candidate.field === field),
-    ]),
-  );
+  return Object.fromEntries(groupBy(candidates, ({field}) => field));
 }

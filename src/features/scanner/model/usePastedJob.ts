@@ -25,8 +25,12 @@ export function usePastedJob(): PastedJob {
   const result = useMemo(() => readJobText(text, today), [text, today]);
 
   useEffect(() => {
-    // If access is refused, the driver can still paste into the field.
-    clipboard.readText().then(setText, () => undefined);
+    clipboard.readText().then(
+      // The driver may have typed while the clipboard was being read.
+      clipboardText => setText(typedText => typedText || clipboardText),
+      // If access is refused, the driver can still paste into the field.
+      () => undefined,
+    );
   }, [clipboard]);
 
   return {...result, text, setText};

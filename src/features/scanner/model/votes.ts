@@ -1,15 +1,15 @@
 import {isDoubtful} from '@/entities/reading/model/acceptance';
-import type {
-  Candidate,
-  Reading,
-  ReadingField,
+import {
+  type Candidate,
+  MAX_CANDIDATE_COUNT,
+  type Reading,
+  type ReadingField,
 } from '@/entities/reading/model/candidate';
 import {dedupeBy, sumBy} from '@/shared/lib/array';
 import {getKeys} from '@/shared/lib/object';
 import {findDifferingIndexes, VEHICLE_FIELDS} from './vehicleMatch';
 
 const MAX_BALLOT_COUNT = 5;
-const MAX_CANDIDATE_COUNT = 4;
 /** A value on a smaller fraction of the ballots loses confidence in proportion. */
 const FULL_AGREEMENT_FRACTION = 0.75;
 /** Identifiers that differ in more characters belong to different vehicles. */
