@@ -7,8 +7,11 @@ import type {
 import {getWeekUntil} from '@/entities/reading/model/formats/payPeriod';
 import type {FileStore} from '@/shared/files/fileStore';
 import {groupBy, sumBy} from '@/shared/lib/array';
-import {type DateRange, DAYS_PER_WEEK} from '@/shared/lib/dateRange';
-import {DAY_MS} from '@/shared/lib/duration';
+import {
+  countWeeksBetween,
+  type DateRange,
+  DAYS_PER_WEEK,
+} from '@/shared/lib/dateRange';
 import {getLondonDate} from '@/shared/lib/londonTime';
 import {formatOptionalPence, formatPence} from '@/shared/lib/money';
 import {addDays, formatDate} from '@/shared/lib/plainDate';
@@ -42,11 +45,7 @@ export async function createSamplePayslips(
     .filter(job => job.status === 'delivered' && getWorkDate(job) <= lastDate)
     .slice(0, -1);
   const jobsByWeekIndex = groupBy(paidJobs, job =>
-    Math.floor(
-      (Date.parse(lastDate) - Date.parse(getWorkDate(job))) /
-        DAY_MS /
-        DAYS_PER_WEEK,
-    ),
+    countWeeksBetween(getWorkDate(job), lastDate),
   );
   const records: PayslipRecord[] = [];
   for (const [weekIndex, weekJobs] of jobsByWeekIndex) {

@@ -5,9 +5,10 @@ import {LEG_MODE_LABELS, LEG_PAYER_LABELS} from '@/entities/leg/model/leg';
 import type {ReportContext} from '@/entities/report/model/report';
 import {DEFAULT_SETTINGS} from '@/entities/settings/model/settings';
 import {buildClaimReport} from '@/features/totals/model/claimReport';
-import {computeTotals, loadLedger} from '@/features/totals/model/ledger';
+import {loadLedger} from '@/features/totals/model/ledger';
 import {formatLedgerCsv} from '@/features/totals/model/ledgerCsv';
 import {getPeriod} from '@/features/totals/model/period';
+import {loadPeriodTotals} from '@/features/totals/model/periodTotals';
 import {TotalsCard} from '@/features/totals/ui/TotalsCard';
 import {sumBy} from '@/shared/lib/array';
 import {formatPence, MAX_PENCE} from '@/shared/lib/money';
@@ -112,9 +113,9 @@ test('the screen, the expenses claim and the CSV agree to the penny', async () =
       }
       const {fees, ownCosts, claim, balance} = getExpectedTotals(entries);
 
-      const ledger = await loadLedger(database, PERIOD);
-      const csv = formatLedgerCsv(ledger);
-      render(<TotalsCard totals={computeTotals(ledger)} />);
+      const {totals, weeks} = await loadPeriodTotals(database, PERIOD);
+      const csv = formatLedgerCsv(await loadLedger(database, PERIOD));
+      render(<TotalsCard totals={totals} />);
 
       expect(
         screen
@@ -122,6 +123,7 @@ test('the screen, the expenses claim and the CSV agree to the penny', async () =
           .slice(0, 4)
           .map(text => text.props.children),
       ).toEqual([balance, fees, -ownCosts, claim].map(formatPence));
+      expect(sumBy(weeks, week => week.balancePence)).toBe(balance);
       expectItemsAndTotal(await readClaimAmounts(context), claim);
       expectItemsAndTotal(readCsvColumn(csv, 'Fee (£)'), fees);
       expectItemsAndTotal(readCsvColumn(csv, 'Own cost (£)'), ownCosts);

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
+import {DAY_MS} from './duration';
 import {addDays, addMonths, formatDate, type PlainDate} from './plainDate';
 
 dayjs.extend(utc);
@@ -24,6 +25,13 @@ export function getWeekRange(date: PlainDate): DateRange {
     (dayjs.utc(date).day() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
   const start = addDays(date, -daysSinceMonday);
   return {start, end: addDays(start, DAYS_PER_WEEK - 1)};
+}
+
+/** Counts whole weeks. Avoids dayjs, because it runs for each row of a year. */
+export function countWeeksBetween(start: PlainDate, end: PlainDate): number {
+  return Math.floor(
+    (Date.parse(end) - Date.parse(start)) / (DAYS_PER_WEEK * DAY_MS),
+  );
 }
 
 /** Formats as `14 – 20 Dec 2026`, `28 Dec – 3 Jan 2027` or `6 Apr 2026 – 5 Apr 2027`. */

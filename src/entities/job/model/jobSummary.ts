@@ -23,7 +23,10 @@ export interface JobSummary extends Pick<JobRow, SummaryColumn> {
 }
 
 /** Nothing is owed for a draft, or for a cancelled job without a fee. */
-export function isPayable({status, earnedPence}: JobSummary): boolean {
+export function isPayable({
+  status,
+  earnedPence,
+}: Pick<JobSummary, 'status' | 'earnedPence'>): boolean {
   return status === 'cancelled' ? Boolean(earnedPence) : status !== 'draft';
 }
 

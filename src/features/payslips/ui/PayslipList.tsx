@@ -15,6 +15,9 @@ import {ImportSheet} from './ImportSheet';
 import {PayslipCard} from './PayslipCard';
 import {UnpaidTile} from './UnpaidTile';
 
+/** About one card. Each mounted card reconciles its payslip. */
+const DRAW_DISTANCE = 100;
+
 export function PayslipList({
   totalsTile,
 }: {
@@ -40,6 +43,7 @@ export function PayslipList({
             keyExtractor={payslip => payslip.id}
             renderItem={({item}) => <PayslipCard payslip={item} />}
             {...CARD_LIST_PROPS}
+            drawDistance={DRAW_DISTANCE}
             ListHeaderComponent={
               <View className="flex-row flex-wrap gap-3 py-3">
                 {totalsTile}

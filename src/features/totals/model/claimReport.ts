@@ -12,8 +12,9 @@ import {buildMasthead} from '@/shared/pdf/blocks/masthead';
 import {buildSections} from '@/shared/pdf/blocks/sections';
 import {buildTable} from '@/shared/pdf/blocks/table';
 import type {Block} from '@/shared/pdf/document';
-import {computeTotals, type LedgerLeg, loadLedger} from './ledger';
+import {type LedgerLeg, loadLedger} from './ledger';
 import {formatPeriod, type Period} from './period';
+import {computeTotals} from './totals';
 
 /** The period's legs that are to be claimed back, as numbered items with their receipts. */
 export async function buildClaimReport(

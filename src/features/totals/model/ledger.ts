@@ -1,20 +1,14 @@
+import {getEarnedPence, type JobPay} from '@/entities/job/model/jobPay';
 import {
   buildWorkDateCondition,
   isPayable,
   type JobSummary,
   listJobSummaries,
 } from '@/entities/job/model/jobSummary';
-import {
-  getLegTotals,
-  type Leg,
-  LEG_MODE_LABELS,
-  type LegMode,
-  type LegPayer,
-} from '@/entities/leg/model/leg';
+import type {Leg} from '@/entities/leg/model/leg';
 import type {Database} from '@/shared/db/database';
-import {sumBy} from '@/shared/lib/array';
-import {type DateRange, isInRange} from '@/shared/lib/dateRange';
-import {getKeys} from '@/shared/lib/object';
+import type {DateRange} from '@/shared/lib/dateRange';
+import type {Amounts, LegAmount} from './totals';
 
 export type JobIdentity = Pick<
   JobSummary,
@@ -26,17 +20,6 @@ export type LedgerLeg = Leg & JobIdentity;
 export interface Ledger {
   jobs: JobSummary[];
   legs: LedgerLeg[];
-}
-
-export interface Totals {
-  jobCount: number;
-  jobWithoutFeeCount: number;
-  feePence: number;
-  costPenceByPayer: Record<LegPayer, number>;
-  /** The modes that were used, whoever paid. */
-  modes: {mode: LegMode; legCount: number; costPence: number}[];
-  /** The fees less the costs that the driver bears. */
-  balancePence: number;
 }
 
 export async function loadLedger(
@@ -54,39 +37,22 @@ export async function loadLedger(
   return {jobs: jobs.filter(isPayable), legs};
 }
 
-export function sliceLedger({jobs, legs}: Ledger, range: DateRange): Ledger {
-  return {
-    jobs: jobs.filter(job => isInRange(job.workDate, range)),
-    legs: legs.filter(leg => isInRange(leg.date, range)),
-  };
-}
-
-/** The one calculation behind the screen, the expenses claim and the CSV. */
-export function computeTotals({jobs, legs}: Ledger): Totals {
-  function sumCosts(payer: LegPayer): number {
-    return getLegTotals(legs.filter(leg => leg.payer === payer)).costPence;
-  }
-
-  const feePence = sumBy(jobs, job => job.earnedPence ?? 0);
-  const costPenceByPayer = {
-    driver: sumCosts('driver'),
-    claim: sumCosts('claim'),
-    company: sumCosts('company'),
-  };
-  const modes = getKeys(LEG_MODE_LABELS).map(mode => {
-    const modeLegs = legs.filter(leg => leg.mode === mode);
-    return {
-      mode,
-      legCount: modeLegs.length,
-      costPence: getLegTotals(modeLegs).costPence,
-    };
-  });
-  return {
-    jobCount: jobs.length,
-    jobWithoutFeeCount: jobs.filter(job => job.earnedPence === null).length,
-    feePence,
-    costPenceByPayer,
-    modes: modes.filter(({legCount}) => legCount > 0),
-    balancePence: feePence - costPenceByPayer.driver,
-  };
+/** The rows of `loadLedger` without their text, which is most of the cost of reading a year. */
+export async function loadAmounts(
+  database: Database,
+  {start, end}: DateRange,
+): Promise<Amounts> {
+  const [rows, legs] = await Promise.all([
+    database.query<JobPay & Pick<JobSummary, 'workDate' | 'status'>>(
+      `SELECT workDate, status, clientName, feePence, waitingFeePence, cancellationFeePence
+        FROM jobs WHERE workDate BETWEEN ? AND ?`,
+      [start, end],
+    ),
+    database.query<LegAmount>(
+      'SELECT date, mode, payer, costPence FROM legs WHERE date BETWEEN ? AND ?',
+      [start, end],
+    ),
+  ]);
+  const jobs = rows.map(row => ({...row, earnedPence: getEarnedPence(row)}));
+  return {jobs: jobs.filter(isPayable), legs};
 }

@@ -5,12 +5,8 @@ import {describeLegRoute, LEG_MODE_LABELS} from '@/entities/leg/model/leg';
 import {getPlateText} from '@/entities/vehicle/model/plateLayout';
 import {formatDistanceInput} from '@/shared/lib/distance';
 import {formatPenceInput} from '@/shared/lib/money';
-import {
-  computeTotals,
-  type JobIdentity,
-  type Ledger,
-  type LedgerLeg,
-} from './ledger';
+import {type JobIdentity, type Ledger, type LedgerLeg} from './ledger';
+import {computeTotals} from './totals';
 
 /** Without it, Excel decodes the file in the system's code page. */
 const BYTE_ORDER_MARK = '\uFEFF';

@@ -7,7 +7,7 @@ import {formatPence} from '@/shared/lib/money';
 import {formatCount} from '@/shared/lib/text';
 import {ListRow} from '@/shared/ui/ListRow';
 import {Section} from '@/shared/ui/Section';
-import type {Totals} from '../model/ledger';
+import type {Totals} from '../model/totals';
 
 export function ModesSection({modes}: Pick<Totals, 'modes'>): ReactElement {
   return (

@@ -3,7 +3,7 @@ import {formatNumber} from '@/shared/lib/decimal';
 import {formatPence} from '@/shared/lib/money';
 import {FigureCard} from '@/shared/ui/FigureCard';
 import {ValueRow} from '@/shared/ui/ValueRow';
-import type {Totals} from '../model/ledger';
+import type {Totals} from '../model/totals';
 
 export function TotalsCard({totals}: {totals: Totals}): ReactElement {
   const {driver, claim, company} = totals.costPenceByPayer;

@@ -1,11 +1,12 @@
 import {type ReactElement, useState} from 'react';
 import {Text} from '@/components/ui/Text';
+import {useDatabaseQuery} from '@/shared/db/useDatabaseQuery';
 import {useToday} from '@/shared/lib/useNow';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Screen} from '@/shared/ui/Screen';
 import {ScrollBody} from '@/shared/ui/ScrollBody';
 import {getPeriod} from '../model/period';
-import {usePeriodTotals} from '../model/usePeriodTotals';
+import {loadPeriodTotals} from '../model/periodTotals';
 import {ExportButtons} from './ExportButtons';
 import {ModesSection} from './ModesSection';
 import {PeriodPicker} from './PeriodPicker';
@@ -15,7 +16,9 @@ import {WeekChart} from './WeekChart';
 export function TotalsScreen(): ReactElement {
   const today = useToday();
   const [period, setPeriod] = useState(() => getPeriod('week', today));
-  const query = usePeriodTotals(period);
+  const query = useDatabaseQuery(['periodTotals', period], database =>
+    loadPeriodTotals(database, period),
+  );
   return (
     <Screen title="Totals" dismissButton="back">
       <ScrollBody

@@ -9,7 +9,7 @@ import {
 import {formatPence} from '@/shared/lib/money';
 import {formatShortDate} from '@/shared/lib/plainDate';
 import {Section} from '@/shared/ui/Section';
-import type {WeekBalance} from '../model/usePeriodTotals';
+import type {WeekBalance} from '../model/periodTotals';
 
 const PLOT_HEIGHT = 88;
 /** With more bars than this, only the first and the last have room for a label. */

@@ -6,13 +6,14 @@ import {formatPence} from '@/shared/lib/money';
 import {formatCount} from '@/shared/lib/text';
 import {useToday} from '@/shared/lib/useNow';
 import {FigureTile} from '@/shared/ui/FigureTile';
-import {computeTotals, loadLedger} from '../model/ledger';
+import {loadAmounts} from '../model/ledger';
+import {computeTotals} from '../model/totals';
 
 export function WeekTotalTile(): ReactElement {
   const navigation = useNavigation();
   const week = getWeekRange(useToday());
   const {data: totals} = useDatabaseQuery(['weekTotals', week], database =>
-    loadLedger(database, week).then(computeTotals),
+    loadAmounts(database, week).then(computeTotals),
   );
   return (
     <FigureTile

@@ -1,0 +1,57 @@
+import type {JobSummary} from '@/entities/job/model/jobSummary';
+import {
+  type Leg,
+  LEG_MODE_LABELS,
+  type LegMode,
+  type LegPayer,
+} from '@/entities/leg/model/leg';
+import {groupBy, sumBy} from '@/shared/lib/array';
+import {getKeys} from '@/shared/lib/object';
+
+export type LegAmount = Pick<Leg, 'date' | 'mode' | 'payer' | 'costPence'>;
+
+/** The payable jobs and the legs of a date range. */
+export interface Amounts {
+  jobs: Pick<JobSummary, 'workDate' | 'earnedPence'>[];
+  legs: LegAmount[];
+}
+
+export interface Totals {
+  jobCount: number;
+  jobWithoutFeeCount: number;
+  feePence: number;
+  costPenceByPayer: Record<LegPayer, number>;
+  /** The modes that were used, whoever paid. */
+  modes: {mode: LegMode; legCount: number; costPence: number}[];
+  /** The fees less the costs that the driver bears. */
+  balancePence: number;
+}
+
+/** The one calculation behind the screen, the expenses claim and the CSV. */
+export function computeTotals({jobs, legs}: Amounts): Totals {
+  const legsByPayer = groupBy(legs, leg => leg.payer);
+  const legsByMode = groupBy(legs, leg => leg.mode);
+  const feePence = sumBy(jobs, job => job.earnedPence ?? 0);
+  const costPenceByPayer = {
+    driver: sumCosts(legsByPayer.get('driver')),
+    claim: sumCosts(legsByPayer.get('claim')),
+    company: sumCosts(legsByPayer.get('company')),
+  };
+  return {
+    jobCount: jobs.length,
+    jobWithoutFeeCount: jobs.filter(job => job.earnedPence === null).length,
+    feePence,
+    costPenceByPayer,
+    modes: getKeys(LEG_MODE_LABELS).flatMap(mode => {
+      const modeLegs = legsByMode.get(mode);
+      return modeLegs
+        ? {mode, legCount: modeLegs.length, costPence: sumCosts(modeLegs)}
+        : [];
+    }),
+    balancePence: feePence - costPenceByPayer.driver,
+  };
+}
+
+function sumCosts(legs: readonly LegAmount[] = []): number {
+  return sumBy(legs, leg => leg.costPence);
+}
