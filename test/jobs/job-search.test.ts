@@ -1,5 +1,5 @@
 import {createAddress} from '@/entities/address/model/address';
-import {updateJob} from '@/entities/job/model/jobRepository';
+import {findJobByNumber, updateJob} from '@/entities/job/model/jobRepository';
 import {listJobs} from '@/entities/job/model/jobSearch';
 import {insertJob, NOW} from '../support/builders';
 import {openTestLogbook} from '../support/testDevice';
@@ -25,6 +25,29 @@ test.each([
   const jobs = await listJobs(database, {searchText, limit: 10});
 
   expect(jobs.map(job => job.jobNumber)).toEqual(expectedJobNumbers);
+});
+
+describe.each([
+  ['J-1001', 'j1001'],
+  ['A/77', 'a77'],
+  ['A77', 'a/77'],
+  ['44719', '#44719'],
+])('job number %p typed as %p', (jobNumber, typedText) => {
+  test('is found by a search', async () => {
+    const {database} = await openTestLogbook();
+    const job = await insertJob(database, {jobNumber});
+
+    const jobs = await listJobs(database, {searchText: typedText, limit: 10});
+
+    expect(jobs).toEqual([job]);
+  });
+
+  test('is a duplicate', async () => {
+    const {database} = await openTestLogbook();
+    const job = await insertJob(database, {jobNumber});
+
+    expect(await findJobByNumber(database, typedText)).toEqual(job);
+  });
 });
 
 test('an edited registration is searchable', async () => {

@@ -1,10 +1,10 @@
-import {compactIdentifier} from '@contract/identifier';
+import {getSearchKey} from '@/shared/lib/searchKey';
 import {type Address, formatAddress} from './address';
 
-/** True if every word of `searchText` occurs in the address, ignoring case and spacing. */
+/** True if every word of `searchText` occurs in the address, ignoring case, spacing and punctuation. */
 export function matchesAddress(address: Address, searchText: string): boolean {
-  const addressText = compactIdentifier(formatAddress(address));
+  const addressText = getSearchKey(formatAddress(address));
   return searchText
     .split(/[\s,]+/)
-    .every(word => addressText.includes(compactIdentifier(word)));
+    .every(word => addressText.includes(getSearchKey(word)));
 }

@@ -1,8 +1,7 @@
-import {findJob} from '@/entities/job/model/jobRepository';
+import {loadJob} from '@/entities/job/model/jobRepository';
 import {listPhotos} from '@/entities/photo/model/photoRepository';
 import type {Database} from '@/shared/db/database';
 import {buildInsert} from '@/shared/db/statements';
-import {UserFacingError} from '@/shared/lib/errors';
 import {EMPTY_HANDOVER, type Evidence, type Handover} from './handover';
 import {voidStaleSignatures} from './signature';
 
@@ -19,15 +18,12 @@ export async function loadEvidence(
   jobId: string,
 ): Promise<Evidence> {
   const [job, [row], photos] = await Promise.all([
-    findJob(database, jobId),
+    loadJob(database, jobId),
     database.query<HandoverRow>('SELECT * FROM handovers WHERE jobId = ?', [
       jobId,
     ]),
     listPhotos(database, jobId),
   ]);
-  if (!job) {
-    throw new UserFacingError('This job has been deleted.');
-  }
   const handover = row ? deserializeHandover(row) : EMPTY_HANDOVER;
   return {job, photos, handover: voidStaleSignatures({job, photos, handover})};
 }

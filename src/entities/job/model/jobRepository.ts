@@ -1,13 +1,9 @@
 import type {Database} from '@/shared/db/database';
 import {buildDelete, buildInsert, buildUpdate} from '@/shared/db/statements';
 import {UserFacingError} from '@/shared/lib/errors';
+import {getSearchKey} from '@/shared/lib/searchKey';
 import type {Job, JobDetails} from './job';
-import {
-  deserializeJob,
-  getJobNumberKey,
-  type JobRow,
-  serializeJob,
-} from './jobRow';
+import {deserializeJob, type JobRow, serializeJob} from './jobRow';
 import {buildBelowLimitCondition} from './monthlyLimit';
 
 export async function findJob(
@@ -21,13 +17,22 @@ export async function findJob(
   return row ? deserializeJob(row) : null;
 }
 
+/** Rejects with a UserFacingError if the job has been deleted. */
+export async function loadJob(database: Database, jobId: string): Promise<Job> {
+  const job = await findJob(database, jobId);
+  if (!job) {
+    throw new UserFacingError('This job has been deleted.');
+  }
+  return job;
+}
+
 export async function findJobByNumber(
   database: Database,
   jobNumber: string,
 ): Promise<Job | null> {
   const [row] = await database.query<JobRow>(
     'SELECT * FROM jobs WHERE jobNumberKey = ? LIMIT 1',
-    [getJobNumberKey(jobNumber)],
+    [getSearchKey(jobNumber)],
   );
   return row ? deserializeJob(row) : null;
 }
@@ -73,10 +78,7 @@ export function updateJob(
   getChanges: (job: Job) => Partial<Job>,
 ): Promise<Job> {
   return database.runExclusive(async () => {
-    const job = await findJob(database, jobId);
-    if (!job) {
-      throw new UserFacingError('This job has been deleted.');
-    }
+    const job = await loadJob(database, jobId);
     const updatedJob = {...job, ...getChanges(job), updatedAt: now};
     const {id, ...columns} = serializeJob(updatedJob);
     await database.write([buildUpdate('jobs', jobId, columns)]);

@@ -1,4 +1,4 @@
-import {compactIdentifier} from '@contract/identifier';
+import {getSearchKey} from '@/shared/lib/searchKey';
 import {getWorkDate, type Job} from './job';
 
 /** A row of the `jobs` table. */
@@ -15,11 +15,6 @@ export interface JobRow extends Omit<
   workDate: string;
 }
 
-/** Job numbers are compared without case or outer spaces. */
-export function getJobNumberKey(jobNumber: string): string {
-  return jobNumber.trim().toUpperCase();
-}
-
 export function serializeJob(job: Job): JobRow {
   const searchableValues = [
     job.jobNumber,
@@ -34,9 +29,9 @@ export function serializeJob(job: Job): JobRow {
     dropoff: JSON.stringify(job.dropoff),
     statusTimes: JSON.stringify(job.statusTimes),
     vehicleCheck: JSON.stringify(job.vehicleCheck),
-    jobNumberKey: getJobNumberKey(job.jobNumber),
-    // A compacted search term has no spaces, so it cannot match across two values.
-    searchText: searchableValues.map(compactIdentifier).join(' '),
+    jobNumberKey: getSearchKey(job.jobNumber),
+    // A search key has no spaces, so it cannot match across two values.
+    searchText: searchableValues.map(getSearchKey).join(' '),
     workDate: getWorkDate(job),
   };
 }

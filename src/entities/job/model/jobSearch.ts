@@ -1,13 +1,13 @@
 import type {Database} from '@/shared/db/database';
+import {getSearchKey} from '@/shared/lib/searchKey';
 import type {SqlValue} from '@/shared/services/sqlDriver';
-import {compactIdentifier} from '@contract/identifier';
 import type {Job} from './job';
 import {deserializeJob, type JobRow} from './jobRow';
 import type {JobStatus} from './status';
 
 export type JobCursor = Pick<Job, 'createdAt' | 'id'>;
 
-export interface JobQuery {
+interface JobQuery {
   /** Any part of a job number, registration, VIN or postcode. */
   searchText?: string;
   status?: JobStatus | null;
@@ -23,7 +23,7 @@ export async function listJobs(
 ): Promise<Job[]> {
   const conditions = ['1'];
   const params: SqlValue[] = [];
-  const searchTerm = compactIdentifier(searchText);
+  const searchTerm = getSearchKey(searchText);
   if (searchTerm !== '') {
     // Unlike LIKE, instr() gives no character of the term a special meaning.
     conditions.push('instr(searchText, ?) > 0');

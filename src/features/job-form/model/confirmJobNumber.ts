@@ -1,8 +1,8 @@
 import {getWorkDate} from '@/entities/job/model/job';
 import {findJob, findJobByNumber} from '@/entities/job/model/jobRepository';
-import {getJobNumberKey} from '@/entities/job/model/jobRow';
 import type {Database} from '@/shared/db/database';
 import {formatDate} from '@/shared/lib/plainDate';
+import {getSearchKey} from '@/shared/lib/searchKey';
 import {requestConfirmation} from '@/shared/ui/confirmation';
 import {formatRegistration} from '@contract/registration';
 
@@ -17,8 +17,7 @@ export async function confirmJobNumber(
     findJobByNumber(database, jobNumber),
   ]);
   const isNumberUnchanged =
-    storedJob &&
-    getJobNumberKey(storedJob.jobNumber) === getJobNumberKey(jobNumber);
+    storedJob && getSearchKey(storedJob.jobNumber) === getSearchKey(jobNumber);
   if (isNumberUnchanged || !otherJob) {
     return true;
   }

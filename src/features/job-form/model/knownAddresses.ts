@@ -5,15 +5,15 @@ import {
 import {matchesAddress} from '@/entities/address/model/matchAddress';
 import {getLocationAddress} from '@/entities/address/model/savedLocation';
 import {dedupeBy} from '@/shared/lib/array';
+import {getSearchKey} from '@/shared/lib/searchKey';
 import {MIN_ADDRESS_QUERY_LENGTH} from '@contract/address';
-import {compactIdentifier} from '@contract/identifier';
 import type {RecentValues} from './recentValues';
 
 const MAX_MATCH_COUNT = 3;
 
 export function dedupeAddresses(addresses: readonly Address[]): Address[] {
   return dedupeBy(addresses, address =>
-    compactIdentifier(formatPostalAddress(address)),
+    getSearchKey(formatPostalAddress(address)),
   );
 }
 
