@@ -38,3 +38,7 @@ test('a check is stale after 24 hours', () => {
   expect(isCheckStale({checkedAt: 0}, DAY_MS)).toBe(false);
   expect(isCheckStale({checkedAt: 0}, DAY_MS + 1)).toBe(true);
 });
+
+test('a check is stale once the clock has been set back by more than 24 hours', () => {
+  expect(isCheckStale({checkedAt: DAY_MS + 1}, 0)).toBe(true);
+});

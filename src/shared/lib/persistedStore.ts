@@ -7,7 +7,10 @@ export interface PersistedStore<State> extends Omit<
   StoreApi<State>,
   'setState'
 > {
-  updateState(changes: Partial<State>): Promise<void>;
+  /** A function receives the state that all earlier updates produce. */
+  updateState(
+    changes: Partial<State> | ((state: State) => Partial<State>),
+  ): Promise<void>;
 }
 
 export async function loadPersistedStore<State extends object>(
@@ -28,7 +31,11 @@ export async function loadPersistedStore<State extends object>(
     ...store,
     updateState: changes =>
       runExclusive(async () => {
-        const nextState = {...store.getState(), ...changes};
+        const state = store.getState();
+        const nextState = {
+          ...state,
+          ...(typeof changes === 'function' ? changes(state) : changes),
+        };
         await keyValueStore.setItem(key, JSON.stringify(nextState));
         setState(nextState);
       }),

@@ -1,20 +1,27 @@
 import {DAY_MS} from '@/shared/lib/duration';
+import {UserFacingError} from '@/shared/lib/errors';
 import {
   loadPersistedStore,
   type PersistedStore,
 } from '@/shared/lib/persistedStore';
-import type {StoreEntitlement} from '@/shared/services/billing';
+import type {
+  ProductId,
+  PurchaseOutcome,
+  StoreEntitlement,
+} from '@/shared/services/billing';
 import type {KeyValueStore} from '@/shared/services/keyValueStore';
 import type {Services} from '@/shared/services/services';
 
 const OFFLINE_GRACE_MS = 7 * DAY_MS;
 
 /** The app store's last answer. */
-export interface Entitlement extends StoreEntitlement {
+interface Entitlement extends StoreEntitlement {
   checkedAt: number;
 }
 
 export type EntitlementStore = PersistedStore<Entitlement>;
+
+type BillingServices = Pick<Services, 'billing' | 'clock'>;
 
 export function loadEntitlementStore(
   keyValueStore: KeyValueStore,
@@ -35,14 +42,58 @@ export function isProActive(
   return isPro && now - checkedAt <= OFFLINE_GRACE_MS;
 }
 
-/** Rejects if the app store does not answer, which leaves the cached entitlement unchanged. */
+/** Rejects if the app store does not answer, which leaves the cached answer in force. */
 export async function refreshEntitlement(
   entitlementStore: EntitlementStore,
-  {billing, clock}: Pick<Services, 'billing' | 'clock'>,
+  {billing, clock}: BillingServices,
 ): Promise<void> {
-  const storeEntitlement = await billing.currentEntitlement();
-  await entitlementStore.updateState({
-    ...storeEntitlement,
-    checkedAt: clock.now(),
+  // A clock that was set back would otherwise extend the grace period by the same amount.
+  if (entitlementStore.getState().checkedAt > clock.now()) {
+    await entitlementStore.updateState({checkedAt: clock.now()});
+  }
+
+  const entitlementBeforeRequest = entitlementStore.getState();
+  const answer = await billing.currentEntitlement();
+  await entitlementStore.updateState(entitlement => {
+    // Closing the store's payment sheet foregrounds the app, so a refresh races each purchase.
+    const wasGrantedDuringRequest =
+      entitlement.isPro && entitlement !== entitlementBeforeRequest;
+    return wasGrantedDuringRequest && !answer.isPro
+      ? entitlement
+      : {...answer, checkedAt: clock.now()};
   });
+}
+
+/** Grants Pro without a second store request, whose failure would report a paid purchase as failed. */
+export async function purchasePro(
+  entitlementStore: EntitlementStore,
+  {billing, clock}: BillingServices,
+  productId: ProductId,
+): Promise<PurchaseOutcome> {
+  const outcome = await billing.purchase(productId);
+  if (outcome === 'purchased') {
+    await entitlementStore
+      .updateState({
+        isPro: true,
+        productId,
+        expiresAt: null,
+        checkedAt: clock.now(),
+      })
+      .catch(() => {
+        throw new UserFacingError(
+          'Your payment went through, but this phone could not save it. Free some space, then tap Restore purchases.',
+        );
+      });
+  }
+  return outcome;
+}
+
+/** Resolves to whether the store account has a subscription. */
+export async function restorePurchases(
+  entitlementStore: EntitlementStore,
+  {billing, clock}: BillingServices,
+): Promise<boolean> {
+  const answer = await billing.restore();
+  await entitlementStore.updateState({...answer, checkedAt: clock.now()});
+  return answer.isPro;
 }

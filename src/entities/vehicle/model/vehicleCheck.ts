@@ -8,8 +8,9 @@ export interface VehicleCheck extends VehicleRecord {
   checkedAt: number;
 }
 
+/** A check far in the future was made under a wrong clock, so its age is unknown. */
 export function isCheckStale({checkedAt}: VehicleCheck, now: number): boolean {
-  return now - checkedAt > STALE_AFTER_MS;
+  return Math.abs(now - checkedAt) > STALE_AFTER_MS;
 }
 
 /** The details that `record` supplies. One that the registry lacks keeps its value from `vehicle`. */

@@ -1,20 +1,17 @@
+import {restorePurchases} from '@/entities/subscription/model/entitlement';
 import {useEntitlementStore} from '@/entities/subscription/model/useIsPro';
 import {useServices} from '@/shared/services/services';
 import {showToast} from '@/shared/ui/toast';
 import {type Action, useAction} from '@/shared/ui/useAction';
 
 export function useRestorePurchases(): Action {
-  const {billing, clock} = useServices();
+  const services = useServices();
   const entitlementStore = useEntitlementStore();
 
   return useAction(async () => {
-    const entitlement = await billing.restore();
-    await entitlementStore.updateState({
-      ...entitlement,
-      checkedAt: clock.now(),
-    });
+    const isPro = await restorePurchases(entitlementStore, services);
     showToast(
-      entitlement.isPro
+      isPro
         ? {message: 'Platebook Pro restored'}
         : {
             tone: 'info',

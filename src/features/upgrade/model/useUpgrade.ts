@@ -1,6 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
+import {purchasePro} from '@/entities/subscription/model/entitlement';
 import {
   useEntitlementStore,
   useIsPro,
@@ -20,7 +21,8 @@ interface Upgrade {
 
 export function useUpgrade(): Upgrade {
   const navigation = useNavigation();
-  const {billing, clock} = useServices();
+  const isFocused = useIsFocused();
+  const services = useServices();
   const entitlementStore = useEntitlementStore();
   const isPro = useIsPro();
   const [selectedProductId, selectProduct] = useState<ProductId>(
@@ -29,28 +31,22 @@ export function useUpgrade(): Upgrade {
   const [isPurchasePending, setIsPurchasePending] = useState(false);
   const productsQuery = useQuery({
     queryKey: ['products'],
-    queryFn: () => billing.getProducts(),
+    queryFn: () => services.billing.getProducts(),
   });
   const products = productsQuery.data ?? [];
 
   // Covers a purchase, a restore, and a pending purchase that completes later.
+  // It waits for focus, because goBack closes whichever screen is on top.
   useEffect(() => {
-    if (isPro) {
+    if (isPro && isFocused) {
       navigation.goBack();
     }
-  }, [isPro, navigation]);
+  }, [isPro, isFocused, navigation]);
 
   const purchase = useAction(async (productId: ProductId) => {
-    const outcome = await billing.purchase(productId);
+    const outcome = await purchasePro(entitlementStore, services, productId);
     setIsPurchasePending(outcome === 'pending');
     if (outcome === 'purchased') {
-      // Granted without a second store request, whose failure would report a paid purchase as failed.
-      await entitlementStore.updateState({
-        isPro: true,
-        productId,
-        expiresAt: null,
-        checkedAt: clock.now(),
-      });
       showToast({message: 'Welcome to Platebook Pro'});
     }
   }, 'The purchase did not go through.');
