@@ -4,3 +4,17 @@ export function getKeys<Key extends string>(
 ): Key[] {
   return Object.keys(table) as Key[];
 }
+
+/** The fields of `edited` that differ from `original`. Values are compared as JSON. */
+export function pickChangedFields<Fields extends object>(
+  original: Fields,
+  edited: Fields,
+): Partial<Fields> {
+  const changes: Partial<Fields> = {};
+  for (const key in edited) {
+    if (JSON.stringify(edited[key]) !== JSON.stringify(original[key])) {
+      changes[key] = edited[key];
+    }
+  }
+  return changes;
+}

@@ -1,6 +1,7 @@
 import {v4 as createUuid} from 'uuid';
 import type {Database} from '@/shared/db/database';
 import {buildDelete, buildInsert, buildUpdate} from '@/shared/db/statements';
+import {UserFacingError} from '@/shared/lib/errors';
 import type {Leg, LegDetails} from './leg';
 
 export function listLegs(database: Database, jobId: string): Promise<Leg[]> {
@@ -39,9 +40,18 @@ export function appendLeg(
 export function updateLeg(
   database: Database,
   legId: string,
-  details: LegDetails,
+  changes: Partial<LegDetails>,
 ): Promise<void> {
-  return database.write([buildUpdate('legs', legId, details)]);
+  return database.runExclusive(async () => {
+    const [leg] = await database.query<Leg>('SELECT * FROM legs WHERE id = ?', [
+      legId,
+    ]);
+    if (!leg) {
+      throw new UserFacingError('This leg has been deleted.');
+    }
+    const {id, ...columns} = {...leg, ...changes};
+    await database.write([buildUpdate('legs', id, columns)]);
+  });
 }
 
 /** `legIds` lists every leg of one job, in the new order. */

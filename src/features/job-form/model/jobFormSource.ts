@@ -36,6 +36,7 @@ export function createInitialSnapshot(
       return {
         mode: 'edit',
         jobId: source.job.id,
+        originalDetails: source.job,
         values: getEditJobValues(source.job),
       };
     case 'unsaved':

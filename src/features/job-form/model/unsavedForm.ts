@@ -1,3 +1,4 @@
+import type {JobDetails} from '@/entities/job/model/job';
 import {findJob} from '@/entities/job/model/jobRepository';
 import type {Database} from '@/shared/db/database';
 import type {KeyValueStore} from '@/shared/services/keyValueStore';
@@ -5,12 +6,11 @@ import {EMPTY_JOB_FORM, type JobFormValues} from './jobFormValues';
 
 const STORAGE_KEY = 'unsavedJobForm';
 
-export interface JobFormSnapshot {
-  mode: 'create' | 'edit';
+export type JobFormSnapshot = {
   /** In `create` mode, assigned when the form opens, so that one form can only create one job. */
   jobId: string;
   values: JobFormValues;
-}
+} & ({mode: 'create'} | {mode: 'edit'; originalDetails: JobDetails});
 
 /** Never rejects: a failed autosave must not interrupt typing, and Save reports its own failure. */
 export function storeUnsavedForm(

@@ -8,7 +8,7 @@ import {isValidAddressQuery} from '@contract/address';
 
 const DEBOUNCE_MS = 300;
 
-export interface AddressLookup {
+interface AddressLookup {
   addresses: Address[];
   error: Error | null;
   /** Call on each keystroke. Text that code sets, such as a scan result, is never sent. */

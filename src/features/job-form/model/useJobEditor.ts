@@ -1,8 +1,6 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
-import {useEffect} from 'react';
-import {commitEvidenceChange} from '@/entities/handover/model/commitEvidenceChange';
 import type {JobDetails} from '@/entities/job/model/job';
-import {createJob, updateJob} from '@/entities/job/model/jobRepository';
+import {createJob} from '@/entities/job/model/jobRepository';
 import {useIsPro} from '@/entities/subscription/model/useIsPro';
 import {useDatabase} from '@/shared/db/useDatabaseQuery';
 import type {ScreenProps} from '@/shared/lib/navigation';
@@ -12,15 +10,13 @@ import {type EditorForm, useEditorForm} from '@/shared/ui/form/useEditorForm';
 import {showToast} from '@/shared/ui/toast';
 import {type Action, useAction} from '@/shared/ui/useAction';
 import {selectAddress} from './addressInput';
+import {commitJobEdit} from './commitJobEdit';
 import {confirmJobNumber} from './confirmJobNumber';
 import {fillJobForm} from './fillJobForm';
 import {jobFormSchema} from './jobFormSchema';
 import {type JobFormValues, parseJobForm} from './jobFormValues';
-import {
-  clearUnsavedForm,
-  type JobFormSnapshot,
-  storeUnsavedForm,
-} from './unsavedForm';
+import {clearUnsavedForm, type JobFormSnapshot} from './unsavedForm';
+import {useAutosave} from './useAutosave';
 
 interface JobEditor {
   editor: EditorForm<JobFormValues>;
@@ -28,43 +24,17 @@ interface JobEditor {
   discard(): void;
 }
 
-export function useJobEditor({
-  mode,
-  jobId,
-  values: initialValues,
-}: JobFormSnapshot): JobEditor {
+export function useJobEditor(snapshot: JobFormSnapshot): JobEditor {
+  const {jobId} = snapshot;
   const navigation = useNavigation<ScreenProps<'JobForm'>['navigation']>();
   const {params} = useRoute<ScreenProps<'JobForm'>['route']>();
   const database = useDatabase();
   const {clock, keyValueStore} = useServices();
   const isPro = useIsPro();
-  const editor = useEditorForm(jobFormSchema, initialValues);
+  const editor = useEditorForm(jobFormSchema, snapshot.values);
   const {form, isFinishedRef} = editor;
 
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: {values: true},
-        callback: ({values}) => {
-          if (!isFinishedRef.current) {
-            storeUnsavedForm(keyValueStore, {mode, jobId, values});
-          }
-        },
-      }),
-    [form, isFinishedRef, keyValueStore, mode, jobId],
-  );
-
-  // Covers input that was typed and then removed again, which DiscardGuard does not ask about.
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', event => {
-        if (!event.defaultPrevented) {
-          clearUnsavedForm(keyValueStore);
-        }
-      }),
-    [navigation, keyValueStore],
-  );
-
+  useAutosave(editor, snapshot);
   useRouteResult(params.pickedAddress, ({stop, address}) =>
     selectAddress(form, stop, address),
   );
@@ -73,24 +43,14 @@ export function useJobEditor({
   );
 
   /** Resolves to whether the job was written. */
-  async function writeJob(
-    values: JobFormValues,
-    details: JobDetails,
-  ): Promise<boolean> {
-    if (mode === 'edit') {
-      return commitEvidenceChange(database, jobId, {
-        preview: ({job}) => ({job: {...job, ...details}}),
-        commit: () => updateJob(database, jobId, clock.now(), () => details),
-      });
+  async function writeJob(details: JobDetails): Promise<boolean> {
+    const now = clock.now();
+    if (snapshot.mode === 'edit') {
+      const {originalDetails} = snapshot;
+      return commitJobEdit(database, {jobId, originalDetails, details, now});
     }
-    const job = await createJob(database, {
-      id: jobId,
-      details,
-      now: clock.now(),
-      isPro,
-    });
+    const job = await createJob(database, {id: jobId, details, now, isPro});
     if (!job) {
-      await storeUnsavedForm(keyValueStore, {mode, jobId, values});
       navigation.navigate('Upgrade', {reason: 'monthlyLimit'});
     }
     return job !== null;
@@ -101,13 +61,13 @@ export function useJobEditor({
     if (!(await confirmJobNumber(database, jobId, details.jobNumber))) {
       return;
     }
-    if (!(await writeJob(values, details))) {
+    if (!(await writeJob(details))) {
       return;
     }
     isFinishedRef.current = true;
     await clearUnsavedForm(keyValueStore);
     showToast({message: `${details.jobNumber} saved`});
-    if (mode === 'create') {
+    if (snapshot.mode === 'create') {
       navigation.popTo('Tabs', {screen: 'Jobs', params: {createdJobId: jobId}});
     } else {
       navigation.goBack();

@@ -8,6 +8,7 @@ import {
   parseMiles,
 } from '@/shared/lib/distance';
 import {formatPenceInput, parsePence} from '@/shared/lib/money';
+import {pickChangedFields} from '@/shared/lib/object';
 import {collapseWhitespace} from '@/shared/lib/text';
 import {TEXT_LIMITS} from '@/shared/lib/textLimits';
 import {
@@ -66,4 +67,16 @@ export function parseLegForm(
     distanceMiles: parseMiles(distance, distanceUnit),
     notes: values.notes.trim(),
   };
+}
+
+/** Compares with the form's rendering of `leg`, so that an untouched distance is not rounded. */
+export function getLegChanges(
+  leg: LegDetails,
+  values: LegFormValues,
+  distanceUnit: DistanceUnit,
+): Partial<LegDetails> {
+  return pickChangedFields(
+    parseLegForm(getLegFormValues(leg, distanceUnit), distanceUnit),
+    parseLegForm(values, distanceUnit),
+  );
 }

@@ -14,6 +14,7 @@ import {type EditorForm, useEditorForm} from '@/shared/ui/form/useEditorForm';
 import {type Action, useAction} from '@/shared/ui/useAction';
 import {
   createLegFormSchema,
+  getLegChanges,
   getLegFormValues,
   type LegFormValues,
   parseLegForm,
@@ -44,10 +45,9 @@ export function useLegEditor(initialDetails: LegDetails): LegEditor {
   }
 
   async function saveLeg(values: LegFormValues): Promise<void> {
-    const details = parseLegForm(values, distanceUnit);
     await (leg
-      ? updateLeg(database, leg.id, details)
-      : appendLeg(database, jobId, details));
+      ? updateLeg(database, leg.id, getLegChanges(leg, values, distanceUnit))
+      : appendLeg(database, jobId, parseLegForm(values, distanceUnit)));
     closeEditor();
   }
 
