@@ -15,6 +15,9 @@ import {
 } from '../support/images';
 import {openTestLogbook} from '../support/testDevice';
 
+// The file store warns when a full disk prevents its bookkeeping.
+beforeAll(() => jest.spyOn(console, 'warn').mockImplementation());
+
 async function setUpStorage(image = createImage()) {
   const logbook = await openTestLogbook();
   return {

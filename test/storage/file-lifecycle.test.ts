@@ -76,3 +76,15 @@ test('an unexpectedly empty database removes no file', async () => {
 
   expect(await existsAfterCleanup(await openLogbook(services))).toBe(true);
 });
+
+test('a file that is discarded while its row is being saved is kept', async () => {
+  const {database, fileStore, job, receiptPath, existsAfterCleanup} =
+    await openLogWithReservedFile();
+
+  await Promise.all([
+    insertLeg(database, job.id, {receiptPath}),
+    fileStore.discardReservedFile(receiptPath),
+  ]);
+
+  expect(await existsAfterCleanup()).toBe(true);
+});

@@ -17,7 +17,7 @@ export interface FileStore {
   getThumbnailPath(storedPath: string): string;
   /** Returns a new relative path. Unless a row references it, the next launch removes the file. */
   reservePath(extension: string): Promise<string>;
-  /** Removes a reserved file now. Does nothing if a row references it. */
+  /** Removes a reserved file unless a row references it. Never rejects, because the next launch retries. */
   discardReservedFile(storedPath: string): Promise<void>;
   /** Removes the files whose rows have been deleted. */
   removeReleasedFiles(): Promise<void>;
@@ -70,6 +70,16 @@ export async function openFileStore(
     return rows.length;
   }
 
+  async function removeUnreferencedFile(storedPath: string): Promise<void> {
+    const rows = await database.query(
+      'SELECT 1 FROM unreferencedFiles WHERE path = ?',
+      [storedPath],
+    );
+    if (rows.length > 0) {
+      await removeFile(storedPath);
+    }
+  }
+
   async function removeFile(storedPath: string): Promise<void> {
     await fileSystem.removePath(getAbsolutePath(storedPath));
     await fileSystem.removePath(getThumbnailPath(storedPath));
@@ -91,15 +101,12 @@ export async function openFileStore(
       ]);
       return path;
     },
-    async discardReservedFile(storedPath) {
-      const rows = await database.query(
-        'SELECT 1 FROM unreferencedFiles WHERE path = ?',
-        [storedPath],
-      );
-      if (rows.length > 0) {
-        await removeFile(storedPath);
-      }
-    },
+    // The lock lets a write that is about to reference the file finish first.
+    discardReservedFile: storedPath =>
+      database
+        .runExclusive(() => removeUnreferencedFile(storedPath))
+        .catch(error => console.warn(`Discarding ${storedPath} failed`, error)),
+
     async removeReleasedFiles() {
       let removedCount: number;
       do {

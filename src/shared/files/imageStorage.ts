@@ -1,4 +1,5 @@
 import {useMemo} from 'react';
+import {MEGABYTE} from '@/shared/lib/byteCount';
 import type {ImageSize} from '@/shared/services/imageProcessor';
 import {type Services, useServices} from '@/shared/services/services';
 import {type FileStore, useFileStore} from './fileStore';
@@ -7,7 +8,7 @@ export const STORED_IMAGE_FORMAT = {maxLongEdge: 2560, quality: 80};
 const THUMBNAIL_FORMAT = {maxLongEdge: 400, quality: 70};
 
 /** Images stop here, which leaves room for the database to keep saving jobs. */
-const MIN_FREE_BYTE_COUNT = 20 * 1024 * 1024;
+const MIN_FREE_BYTE_COUNT = 20 * MEGABYTE;
 
 export interface ImageStorage extends Pick<
   Services,
@@ -58,8 +59,7 @@ export async function storeImage(
     const byteCount = (await fileSystem.getFileSize(targetPath)) ?? 0;
     return {...size, filePath, byteCount};
   } catch (error) {
-    // On a full disk the reservation itself may fail to delete. The next launch retries.
-    await fileStore.discardReservedFile(filePath).catch(() => undefined);
+    await fileStore.discardReservedFile(filePath);
     throw error;
   }
 }

@@ -27,8 +27,7 @@ export function useScannedReceipt(form: LegForm): void {
   useEffect(
     () => () => {
       if (reservedPath !== undefined) {
-        // After a failure, the next launch removes the file.
-        fileStore.discardReservedFile(reservedPath).catch(() => undefined);
+        fileStore.discardReservedFile(reservedPath);
       }
     },
     [fileStore, reservedPath],
