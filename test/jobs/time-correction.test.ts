@@ -1,4 +1,5 @@
 import {correctStatusTime} from '@/features/job-status/model/correctStatusTime';
+import {getLondonTimestamp} from '@/shared/lib/londonTime';
 
 const parseTime = (time: string) => Date.parse(`2027-01-20T${time}Z`);
 const now = parseTime('12:00');
@@ -33,4 +34,18 @@ test.each([
   ['12:01', 'in the future'],
 ])('rejects %s as %s', (time, expectedMessage) => {
   expect(() => correctCollectionTime(time)).toThrow(expectedMessage);
+});
+
+test('saving an unchanged time in October’s repeated hour is not a correction', () => {
+  const times = {
+    in_progress: {at: Date.parse('2026-10-25T01:30:00Z'), isCorrected: false},
+  };
+
+  const savedTimes = correctStatusTime(times, {
+    status: 'in_progress',
+    timestamp: getLondonTimestamp('2026-10-25', '01:30'),
+    now,
+  });
+
+  expect(savedTimes).toEqual(times);
 });

@@ -1,3 +1,7 @@
+import {
+  correctTime,
+  type TimeCorrection,
+} from '@/entities/job/model/correctTime';
 import type {Stop} from '@/entities/job/model/job';
 import {
   STATUS_TIME_LABELS,
@@ -36,24 +40,19 @@ export function getWaitingMinutes(
   return minutes < 0 ? null : minutes;
 }
 
-/** Throws a UserFacingError if `timestamp` is after `now` or after the departure. */
+/** Throws a UserFacingError if the time is in the future or after the departure. */
 export function correctArrival(
   evidence: Evidence,
   stop: Stop,
-  {timestamp, now}: {timestamp: number; now: number},
+  correction: TimeCorrection,
 ): StatusTime {
   const {arrival} = evidence.handover[stop];
-  if (arrival && compareMinutes(timestamp, arrival.at) === 0) {
-    return arrival;
-  }
-  if (timestamp > now) {
-    throw new UserFacingError('That time is in the future.');
-  }
+  const time = correctTime(arrival, correction);
   const departure = getDepartureTime(evidence, stop);
-  if (departure && timestamp > departure.at) {
+  if (time !== arrival && departure && time.at > departure.at) {
     throw new UserFacingError(
       `That is after ${STATUS_TIME_LABELS[DEPARTURE_STATUSES[stop]]} (${formatDateTime(departure.at)}).`,
     );
   }
-  return {at: timestamp, isCorrected: true};
+  return time;
 }

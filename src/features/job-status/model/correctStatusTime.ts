@@ -1,4 +1,8 @@
 import {
+  correctTime,
+  type TimeCorrection,
+} from '@/entities/job/model/correctTime';
+import {
   STATUS_TIME_LABELS,
   type StatusTimes,
   type TimedStatus,
@@ -10,24 +14,23 @@ import {getKeys} from '@/shared/lib/object';
 
 const CHRONOLOGICAL_STATUSES = getKeys(STATUS_TIME_LABELS);
 
-interface TimeCorrection {
-  status: TimedStatus;
-  timestamp: number;
-  now: number;
-}
-
 /** Throws a UserFacingError if the time is in the future or out of order with another status. */
 export function correctStatusTime(
   statusTimes: StatusTimes,
-  {status, timestamp, now}: TimeCorrection,
+  {status, ...correction}: TimeCorrection & {status: TimedStatus},
 ): StatusTimes {
-  const currentTime = statusTimes[status];
-  if (currentTime && compareMinutes(timestamp, currentTime.at) === 0) {
-    return statusTimes;
+  const time = correctTime(statusTimes[status], correction);
+  if (time !== statusTimes[status]) {
+    assertChronological(statusTimes, status, time.at);
   }
-  if (timestamp > now) {
-    throw new UserFacingError('That time is in the future.');
-  }
+  return {...statusTimes, [status]: time};
+}
+
+function assertChronological(
+  statusTimes: StatusTimes,
+  status: TimedStatus,
+  timestamp: number,
+): void {
   const statusIndex = CHRONOLOGICAL_STATUSES.indexOf(status);
   CHRONOLOGICAL_STATUSES.forEach((otherStatus, otherIndex) => {
     const otherTime = statusTimes[otherStatus];
@@ -47,8 +50,4 @@ export function correctStatusTime(
       );
     }
   });
-  return {
-    ...statusTimes,
-    [status]: {...currentTime, at: timestamp, isCorrected: true},
-  };
 }
