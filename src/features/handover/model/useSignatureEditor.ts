@@ -1,7 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {object, string} from 'yup';
 import {mergeRecord} from '@/entities/handover/model/handover';
 import {updateHandover} from '@/entities/handover/model/handoverRepository';
+import {serializeSignedContent} from '@/entities/handover/model/signature';
 import {signRecord} from '@/entities/handover/model/signRecord';
 import {STOP_LABELS} from '@/entities/job/model/job';
 import {useDatabase} from '@/shared/db/useDatabaseQuery';
@@ -10,6 +12,7 @@ import {collapseWhitespace} from '@/shared/lib/text';
 import {TEXT_LIMITS} from '@/shared/lib/textLimits';
 import {createTextSchema} from '@/shared/lib/validation';
 import {useServices} from '@/shared/services/services';
+import {requestConfirmation} from '@/shared/ui/confirmation';
 import {type EditorForm, useEditorForm} from '@/shared/ui/form/useEditorForm';
 import {showToast} from '@/shared/ui/toast';
 import {type Action, useAction} from '@/shared/ui/useAction';
@@ -50,7 +53,20 @@ export function useSignatureEditor({
   const database = useDatabase();
   const {clock} = useServices();
   const editor = useEditorForm(signatureSchema, {name: '', pathData: ''});
+  const {form} = editor;
   const jobId = evidence.job.id;
+  const shownContent = serializeSignedContent(evidence, stop);
+
+  // The record can change under a drawing, because its photos open in their editor from here.
+  useEffect(() => {
+    if (form.getValues('pathData') !== '') {
+      form.setValue('pathData', '');
+      showToast({
+        tone: 'danger',
+        message: 'The record has changed. Check it, then sign again.',
+      });
+    }
+  }, [form, shownContent]);
 
   function returnToJob(): void {
     editor.isFinishedRef.current = true;
@@ -71,7 +87,16 @@ export function useSignatureEditor({
   }
 
   async function saveNobodyAvailable(): Promise<void> {
-    if (editor.isFinishedRef.current) {
+    const isConfirmed =
+      form.getValues('pathData') === '' ||
+      (await requestConfirmation({
+        title: 'Discard this signature?',
+        message: 'The record will say that nobody was available to sign.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep signature',
+        isDestructive: true,
+      }));
+    if (!isConfirmed || editor.isFinishedRef.current) {
       return;
     }
     await updateHandover(database, jobId, ({handover}) =>
