@@ -1,18 +1,11 @@
 import {existsSync, writeFileSync} from 'node:fs';
 import {deleteJob} from '@/entities/job/model/jobRepository';
-import type {NewPhoto} from '@/entities/photo/model/addPhoto';
 import {MAX_PHOTOS_PER_JOB} from '@/entities/photo/model/photo';
-import {enqueuePhoto} from '@/entities/photo/model/photoQueue';
 import {deletePhoto, listPhotos} from '@/entities/photo/model/photoRepository';
 import {buildInsert} from '@/shared/db/statements';
 import {insertJob, NOW} from '../support/builders';
 import {dumpTables} from '../support/dumpTables';
-import {
-  buildNewPhoto,
-  getImageStorage,
-  insertPhoto,
-  listStoredImages,
-} from '../support/images';
+import {buildNewPhoto, insertPhoto, listStoredImages} from '../support/images';
 import {openTestLogbook} from '../support/testDevice';
 
 async function setUpQueue() {
@@ -23,8 +16,7 @@ async function setUpQueue() {
     logbook,
     jobId,
     buildPhoto: (caption = '') => buildNewPhoto(logbook, jobId, {caption}),
-    enqueue: (photo: NewPhoto) =>
-      enqueuePhoto(database, getImageStorage(logbook), photo),
+    enqueue: logbook.photoQueue.enqueuePhoto,
     listCaptions: async () =>
       (await listPhotos(database, jobId)).map(photo => photo.caption),
   };

@@ -25,9 +25,21 @@ export async function startKillableProcess(deviceServices: Services) {
     };
   }
 
-  const {sqlDriver, fileSystem, imageProcessor} = deviceServices;
+  const {
+    backupApi,
+    fileSystem,
+    imageProcessor,
+    keyValueStore,
+    secretStore,
+    sqlDriver,
+  } = deviceServices;
   const services: Services = {
     ...deviceServices,
+    backupApi: {
+      ...backupApi,
+      putHead: addKillPoints(backupApi.putHead),
+      putPart: addKillPoints(backupApi.putPart),
+    },
     fileSystem: {
       ...fileSystem,
       removePath: addKillPoints(fileSystem.removePath),
@@ -37,6 +49,11 @@ export async function startKillableProcess(deviceServices: Services) {
       ...imageProcessor,
       convertToJpeg: addKillPoints(imageProcessor.convertToJpeg),
     },
+    keyValueStore: {
+      ...keyValueStore,
+      setItem: addKillPoints(keyValueStore.setItem),
+    },
+    secretStore: {...secretStore, setItem: addKillPoints(secretStore.setItem)},
     sqlDriver: {
       async openConnection(name) {
         const connection = await sqlDriver.openConnection(name);

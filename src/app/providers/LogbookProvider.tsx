@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useStore} from 'zustand';
 import {TextScaleContext} from '@/components/ui/theme/ThemeProvider';
 import {DictationProvider} from '@/entities/dictation/ui/DictationProvider';
+import {PhotoQueueContext} from '@/entities/photo/model/photoQueue';
 import {
   SettingsStoreContext,
   TEXT_SCALES,
@@ -38,7 +39,9 @@ export function LogbookProvider({
             <TextScaleContext value={TEXT_SCALES[textSize]}>
               <DictationProvider>
                 <BackupManagerContext value={logbook.backupManager}>
-                  {children}
+                  <PhotoQueueContext value={logbook.photoQueue}>
+                    {children}
+                  </PhotoQueueContext>
                 </BackupManagerContext>
               </DictationProvider>
             </TextScaleContext>

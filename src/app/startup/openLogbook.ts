@@ -1,4 +1,8 @@
 import {
+  openPhotoQueue,
+  type PhotoQueue,
+} from '@/entities/photo/model/photoQueue';
+import {
   loadSettingsStore,
   type SettingsStore,
 } from '@/entities/settings/model/settings';
@@ -22,6 +26,7 @@ export interface Logbook {
   settingsStore: SettingsStore;
   entitlementStore: EntitlementStore;
   backupManager: BackupManager;
+  photoQueue: PhotoQueue;
 }
 
 export async function openLogbook(services: Services): Promise<Logbook> {
@@ -34,8 +39,9 @@ export async function openLogbook(services: Services): Promise<Logbook> {
   const database = await openDatabase(sqlDriver, databaseName);
   const fileStore = await openFileStore(database, fileSystem);
   const stores = {database, fileStore, settingsStore, entitlementStore};
-  return {
-    ...stores,
-    backupManager: await openBackupManager({...stores, services}),
-  };
+  const [backupManager, photoQueue] = await Promise.all([
+    openBackupManager({...stores, services}),
+    openPhotoQueue(database, fileStore, services),
+  ]);
+  return {...stores, backupManager, photoQueue};
 }

@@ -1,4 +1,3 @@
-import {v4 as createUuid} from 'uuid';
 import type {Database} from '@/shared/db/database';
 import {buildInsert} from '@/shared/db/statements';
 import {type ImageStorage, storeImage} from '@/shared/files/imageStorage';
@@ -11,7 +10,7 @@ import {countPhotos} from './photoRepository';
 export type PhotoTarget = PhotoDetails & Pick<Photo, 'jobId' | 'handoverSlot'>;
 
 export interface NewPhoto
-  extends PhotoTarget, Pick<Photo, 'source' | 'createdAt'> {
+  extends PhotoTarget, Pick<Photo, 'id' | 'source' | 'createdAt'> {
   /** A temporary file from the camera or the picker. */
   sourcePath: string;
 }
@@ -29,7 +28,7 @@ export async function addPhoto(
         ? fields.createdAt
         : (await readExif(storage.fileSystem, sourcePath)).takenAt;
     const image = await storeImage(storage, sourcePath);
-    const photo: Photo = {...fields, ...image, id: createUuid(), takenAt};
+    const photo: Photo = {...fields, ...image, takenAt};
     await database.write([buildInsert('photos', photo)]).catch(async error => {
       await storage.fileStore.discardReservedFile(photo.filePath);
       throw error;

@@ -36,7 +36,7 @@ export interface Photo {
 /** What the driver can change after a photo is stored. */
 export type PhotoDetails = Pick<Photo, 'category' | 'caption'>;
 
-export interface PhotoGroup {
+interface PhotoGroup {
   category: PhotoCategory;
   photos: Photo[];
 }

@@ -12,6 +12,16 @@ export function listPhotos(
   );
 }
 
+export async function hasPhoto(
+  database: Database,
+  photoId: string,
+): Promise<boolean> {
+  const rows = await database.query('SELECT 1 FROM photos WHERE id = ?', [
+    photoId,
+  ]);
+  return rows.length > 0;
+}
+
 export async function countPhotos(
   database: Database,
   jobId: string,

@@ -1,13 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {type RefObject, useRef} from 'react';
-import {useDatabase} from '@/shared/db/useDatabaseQuery';
-import {useImageStorage} from '@/shared/files/imageStorage';
+import {v4 as createUuid} from 'uuid';
 import type {CameraHandle} from '@/shared/services/camera';
 import {useServices} from '@/shared/services/services';
 import {type Action, showFailureToast, useAction} from '@/shared/ui/useAction';
 import type {PhotoTarget} from './addPhoto';
 import type {Photo} from './photo';
-import {enqueuePhoto} from './photoQueue';
+import {usePhotoQueue} from './photoQueue';
 
 export interface PhotoCameraOptions {
   target: PhotoTarget;
@@ -32,8 +31,7 @@ export function usePhotoCamera({
   onStoreFailed,
 }: PhotoCameraOptions): PhotoCamera {
   const navigation = useNavigation();
-  const database = useDatabase();
-  const storage = useImageStorage();
+  const {enqueuePhoto} = usePhotoQueue();
   const {clock, filePicker} = useServices();
   const cameraRef = useRef<CameraHandle>(null);
 
@@ -43,8 +41,9 @@ export function usePhotoCamera({
   ): void {
     const createdAt = clock.now();
     for (const sourcePath of paths) {
-      enqueuePhoto(database, storage, {
+      enqueuePhoto({
         ...target,
+        id: createUuid(),
         source,
         sourcePath,
         createdAt,

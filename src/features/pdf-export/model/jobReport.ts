@@ -7,7 +7,7 @@ export async function buildJobReport(
   jobId: string,
   context: ReportContext,
 ): Promise<Report> {
-  const record = await loadJobRecord(context.database, jobId);
+  const record = await loadJobRecord(context, jobId);
   const {job} = record;
   const title = getJobTitle(job);
   const blocks = [

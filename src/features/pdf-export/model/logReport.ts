@@ -43,7 +43,7 @@ export async function buildLogReport(
     return {
       title,
       async loadBlocks() {
-        const record = await loadJobRecord(database, entry.id);
+        const record = await loadJobRecord(context, entry.id);
         return [
           ...addBookmark(buildJobOverview(record), {id: entry.id, title}),
           ...buildSections(buildJobSections(record, context, layout)),
