@@ -6,18 +6,20 @@ import {
 import {applyTransition} from '@/entities/job/model/status';
 import {deleteLeg, listLegs} from '@/entities/leg/model/legRepository';
 import {deletePhoto, listPhotos} from '@/entities/photo/model/photoRepository';
+import {ApiError} from '@/shared/api/apiError';
 import {storeImage} from '@/shared/files/imageStorage';
+import {backUpToCloud} from '../../dev/node/backupDriver';
 import type {Random} from '../../dev/sampleData/random';
 import {buildJobDetails, insertLeg} from '../support/builders';
 import {
+  buildNewPhoto,
   getImageStorage,
-  insertPhoto,
   writeTemporaryImage,
 } from '../support/images';
 import type {AppProcess} from './killableProcess';
 import {type LogModel, monthFormat} from './logModel';
 
-export interface ActionContext {
+interface ActionContext {
   app: AppProcess;
   random: Random;
   /** The action changes this to the state that it should produce. */
@@ -112,7 +114,8 @@ const planLegDeletion: Action = async ({app, model, jobId}) => {
 
 const planPhotoCreation: Action = async ({app, model, jobId}) => {
   model.jobsById[jobId].photoCount += 1;
-  return () => insertPhoto(app, jobId);
+  const photo = await buildNewPhoto(app, jobId);
+  return () => app.photoQueue.enqueuePhoto(photo);
 };
 
 const planPhotoDeletion: Action = async ({app, model, jobId}) => {
@@ -122,6 +125,16 @@ const planPhotoDeletion: Action = async ({app, model, jobId}) => {
   }
   model.jobsById[jobId].photoCount -= 1;
   return () => deletePhoto(app.database, photo.id);
+};
+
+export const planCloudBackup: Action = async ({app}) => {
+  const isOnline = await app.services.network.isConnected();
+  return () =>
+    backUpToCloud(app).catch(error => {
+      if (isOnline || error.message !== new ApiError('offline').message) {
+        throw error;
+      }
+    });
 };
 
 /** Creations are listed more often, so that the log grows and reaches the monthly limit. */
@@ -138,4 +151,5 @@ export const ACTIONS = [
   planPhotoCreation,
   planPhotoCreation,
   planPhotoDeletion,
+  planCloudBackup,
 ];
