@@ -14,6 +14,7 @@ export async function exportReport(
   {
     database,
     fileStore,
+    photoQueue,
     settingsStore,
     services,
   }: Logbook & {services: Services},
@@ -23,6 +24,7 @@ export async function exportReport(
   const context = {
     database,
     fileStore,
+    photoQueue,
     settings: settingsStore.getState(),
     isPro: false,
     now: services.clock.now(),

@@ -1,6 +1,5 @@
 import {rmSync, writeFileSync} from 'node:fs';
 import {PHOTO_CATEGORY_LABELS} from '@/entities/photo/model/photo';
-import {enqueuePhoto} from '@/entities/photo/model/photoQueue';
 import {getExportWarnings} from '@/entities/report/model/exportWarnings';
 import {ALL_JOBS} from '@/features/pdf-export/model/logRange';
 import {buildLogReport} from '@/features/pdf-export/model/logReport';
@@ -10,7 +9,6 @@ import {insertJob} from '../support/builders';
 import {
   buildNewPhoto,
   createImage,
-  getImageStorage,
   insertPhoto,
   writeTemporaryImage,
 } from '../support/images';
@@ -109,7 +107,7 @@ test('an export waits for a photo that is still being stored', async () => {
   const newPhoto = await buildNewPhoto(logbook, job.id);
 
   const [, pdf] = await Promise.all([
-    enqueuePhoto(logbook.database, getImageStorage(logbook), newPhoto),
+    logbook.photoQueue.enqueuePhoto(newPhoto),
     exportJobPdf(logbook, job.id),
   ]);
 

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {readdirSync} from 'node:fs';
 import sharp, {type Sharp} from 'sharp';
 import {addPhoto, type NewPhoto} from '@/entities/photo/model/addPhoto';
@@ -103,6 +104,7 @@ export async function buildNewPhoto(
   overrides: Partial<NewPhoto> = {},
 ): Promise<NewPhoto> {
   return {
+    id: randomUUID(),
     jobId,
     category: 'pickup',
     caption: '',

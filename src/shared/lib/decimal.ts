@@ -1,5 +1,5 @@
 /** The digits of a non-negative number, kept as text so that no precision is lost. */
-export interface DecimalDigits {
+interface DecimalDigits {
   integer: string;
   fraction: string;
 }

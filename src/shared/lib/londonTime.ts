@@ -15,7 +15,7 @@ dayjs.extend(utc);
 dayjs.extend(timezone);
 
 /** Epoch milliseconds. `start` is inclusive and `end` is exclusive. */
-export interface TimestampRange {
+interface TimestampRange {
   start: number;
   end: number;
 }

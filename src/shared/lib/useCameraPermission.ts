@@ -2,7 +2,7 @@ import {useCallback, useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {useServices} from '@/shared/services/services';
 
-export interface CameraPermission {
+interface CameraPermission {
   status: 'pending' | 'granted' | 'denied';
   openSettings(): Promise<void>;
 }

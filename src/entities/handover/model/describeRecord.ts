@@ -16,7 +16,7 @@ import {
 } from './handover';
 import {listMissingShots, SHOTS} from './photoSlots';
 
-export interface RecordField {
+interface RecordField {
   label: string;
   /** Empty if it was not recorded. */
   value: string;

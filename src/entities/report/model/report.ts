@@ -1,3 +1,4 @@
+import type {PhotoQueue} from '@/entities/photo/model/photoQueue';
 import type {Settings} from '@/entities/settings/model/settings';
 import type {Database} from '@/shared/db/database';
 import type {FileStore} from '@/shared/files/fileStore';
@@ -9,6 +10,7 @@ const FREE_WATERMARK = 'Free version';
 export interface ReportContext {
   database: Database;
   fileStore: FileStore;
+  photoQueue: PhotoQueue;
   settings: Settings;
   isPro: boolean;
   now: number;

@@ -1,4 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
+import {usePhotoQueue} from '@/entities/photo/model/photoQueue';
 import {useSettingsStore} from '@/entities/settings/model/settings';
 import {useIsPro} from '@/entities/subscription/model/useIsPro';
 import {useDatabase} from '@/shared/db/useDatabaseQuery';
@@ -33,6 +34,7 @@ export function useReportExport(
   const services = useServices();
   const database = useDatabase();
   const fileStore = useFileStore();
+  const photoQueue = usePhotoQueue();
   const settingsStore = useSettingsStore();
   const isPro = useIsPro();
   const [state, setState] = useState<ExportState>({status: 'idle'});
@@ -56,6 +58,7 @@ export function useReportExport(
     const context = {
       database,
       fileStore,
+      photoQueue,
       settings,
       isPro,
       now: services.clock.now(),

@@ -3,7 +3,7 @@ import type {VehicleRecord} from '@contract/vehicle';
 
 const DUE_SOON_DAY_COUNT = 30;
 
-export interface CheckBadge {
+interface CheckBadge {
   subject: 'Tax' | 'MOT';
   tone: 'success' | 'warning' | 'danger';
   label: string;

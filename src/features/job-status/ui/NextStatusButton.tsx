@@ -47,6 +47,7 @@ export function NextStatusButton({job}: {job: Job}): ReactElement | null {
     <Button
       {...buttonProps}
       className="grow"
+      isDisabled={transition.isRunning}
       onPress={() => transition.run(status)}
     />
   );

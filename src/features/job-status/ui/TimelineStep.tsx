@@ -4,20 +4,17 @@ import {Pressable} from '@/components/ui/Pressable';
 import {Text} from '@/components/ui/Text';
 import {useScaledSize} from '@/components/ui/theme/useScaledSize';
 import type {Job} from '@/entities/job/model/job';
-import {updateJob} from '@/entities/job/model/jobRepository';
 import {
   STATUS_TIME_LABELS,
   type TimedStatus,
 } from '@/entities/job/model/status';
 import {useSetting} from '@/entities/settings/model/settings';
-import {useDatabase} from '@/shared/db/useDatabaseQuery';
 import {formatDistance} from '@/shared/lib/distance';
 import {formatShortDateTime} from '@/shared/lib/londonTime';
 import {useToday} from '@/shared/lib/useNow';
-import {useServices} from '@/shared/services/services';
 import {TimestampSheet} from '@/shared/ui/TimestampSheet';
 import {useDisclosure} from '@/shared/ui/useDisclosure';
-import {correctStatusTime} from '../model/correctStatusTime';
+import {useCorrectStatusTime} from '../model/useCorrectStatusTime';
 
 const MIN_STEP_WIDTH = 72;
 
@@ -33,21 +30,13 @@ export function TimelineStep({
   status,
   odometerMiles,
 }: TimelineStepProps): ReactElement {
-  const database = useDatabase();
-  const {clock} = useServices();
+  const saveCorrection = useCorrectStatusTime(job.id, status);
   const distanceUnit = useSetting('distanceUnit');
   const today = useToday();
   const flexBasis = useScaledSize(MIN_STEP_WIDTH);
   const sheet = useDisclosure();
   const label = STATUS_TIME_LABELS[status];
   const time = job.statusTimes[status];
-
-  function saveCorrection(timestamp: number): Promise<Job> {
-    const now = clock.now();
-    return updateJob(database, job.id, now, ({statusTimes}) => ({
-      statusTimes: correctStatusTime(statusTimes, {status, timestamp, now}),
-    }));
-  }
 
   if (!time) {
     return (
