@@ -4,6 +4,7 @@ import {startTestServer, type TestServer} from '../support/testServer';
 import {
   connectBackupApi,
   createRequest,
+  getEtag,
   putNewHead,
   putNewPart,
 } from './support/uploads';
@@ -90,4 +91,39 @@ test('a backup without a head is deleted after 90 days', async () => {
   await collectAfterDays(2);
 
   expect((await server.pool.query('SELECT FROM backups')).rowCount).toBe(0);
+});
+
+describe('an erased backup with more parts than one request deletes', () => {
+  let remainingNames: string[];
+
+  beforeEach(async () => {
+    // Each part of a chain takes a batch of its own.
+    const names: string[] = [];
+    for (let depth = 0; depth < 8; depth++) {
+      names.push(await putNewPart(api, request, names.slice(-1)));
+    }
+    await putNewHead(api, request, names.slice(-1));
+    await api.deleteBackup(request, await getEtag(api, request));
+    const deletedNames = await api.findMissingParts(request, names);
+    remainingNames = names.filter(name => !deletedNames.includes(name));
+  });
+
+  test('loses its head before its last parts', async () => {
+    expect(await api.getHead(request)).toBeNull();
+    expect(remainingNames).toHaveLength(3);
+  });
+
+  test('is deleted by the next collection', async () => {
+    await collectAfterDays(0);
+
+    expect((await server.pool.query('SELECT FROM backups')).rowCount).toBe(0);
+  });
+
+  test('keeps the parts of a new upload', async () => {
+    const name = await putNewPart(api, request, remainingNames);
+
+    expect(await collectAfterDays(8)).toEqual(
+      new Set([...remainingNames, name]),
+    );
+  });
 });

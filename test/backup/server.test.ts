@@ -1,7 +1,11 @@
 import {once} from 'node:events';
 import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
-import {type BackupApi, BackupFullError} from '@/shared/services/backupApi';
+import {
+  type BackupApi,
+  BackupFullError,
+  type BackupRequest,
+} from '@/shared/services/backupApi';
 import {
   BINARY_CONTENT_TYPE,
   encodeUpload,
@@ -47,6 +51,17 @@ function injectPart(
     body: Buffer.from(body),
     remoteAddress,
   });
+}
+
+/** Stores a part that the server counts as `gibCount` GiB, and resolves to its name. */
+async function putLargePart(request: BackupRequest, gibCount: number) {
+  const name = await putNewPart(api, request);
+  await server.pool.query(
+    `WITH part AS (UPDATE backup_parts SET tree_byte_count = $1 WHERE name = $2 RETURNING backup_id)
+      UPDATE backups SET byte_count = byte_count + $1 FROM part WHERE id = backup_id`,
+    [gibCount * 1024 ** 3, name],
+  );
+  return name;
 }
 
 test('the database and the log hold no code and nothing readable', async () => {
@@ -125,6 +140,20 @@ test.each([200, 404])(
   },
 );
 
+test('a head without an ETag is refused', async () => {
+  const proxy = createServer((_, response) =>
+    response.writeHead(200, {'Content-Type': BINARY_CONTENT_TYPE}).end('Head'),
+  );
+  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+  const {port} = proxy.address() as AddressInfo;
+
+  const head = connectBackupApi(`http://127.0.0.1:${port}`)
+    .getHead(createRequest())
+    .finally(() => proxy.close());
+
+  await expect(head).rejects.toMatchObject({kind: 'unavailable'});
+});
+
 describe('two servers on one database', () => {
   let secondApi: BackupApi;
 
@@ -182,15 +211,36 @@ describe('limits', () => {
     ).rejects.toMatchObject({kind: 'unavailable'});
   });
 
-  test('a full backup accepts no more parts', async () => {
+  test('a backup at its storage limit accepts no more parts', async () => {
     const request = createRequest();
-    await putNewPart(api, request);
-    await server.pool.query(
-      'UPDATE backups SET byte_count = $1 WHERE id = sha256($2)',
-      [MAX_BACKUP_GIB * 1024 ** 3, request.backupId],
-    );
+    await putLargePart(request, 125);
 
     await expect(putNewPart(api, request)).rejects.toThrow(BackupFullError);
+  });
+
+  test('a tree over the size limit is refused', async () => {
+    const request = createRequest();
+    const childNames = [
+      await putNewPart(api, request, [
+        await putLargePart(request, MAX_BACKUP_GIB / 2),
+      ]),
+      await putLargePart(request, MAX_BACKUP_GIB / 2),
+    ];
+
+    await expect(putNewPart(api, request, childNames)).rejects.toThrow(
+      BackupFullError,
+    );
+  });
+
+  test('a full backup can be replaced by a smaller one', async () => {
+    const request = createRequest();
+    await putNewHead(api, request, [
+      await putLargePart(request, MAX_BACKUP_GIB),
+    ]);
+
+    const rootName = await putNewPart(api, request);
+
+    await expect(putNewHead(api, request, [rootName])).resolves.toBeUndefined();
   });
 
   test('a caller can create 50 backups a day, and can still add to them', async () => {

@@ -9,6 +9,7 @@ export interface LockedBackup {
   byteCount: number;
   headChecksum: string | null;
   headChildNames: string[] | null;
+  isErased: boolean;
 }
 
 export async function lockBackup(
@@ -19,7 +20,7 @@ export async function lockBackup(
     rows: [row],
   } = await client.query<Omit<LockedBackup, 'client'>>(
     `SELECT id, byte_count::float8 AS "byteCount", head_checksum AS "headChecksum",
-        head_child_names AS "headChildNames"
+        head_child_names AS "headChildNames", is_erased AS "isErased"
       FROM backups WHERE id = $1 FOR UPDATE`,
     [id],
   );

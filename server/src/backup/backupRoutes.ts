@@ -11,13 +11,12 @@ import {
   type Upload,
 } from '../../../contract/backup';
 import type {ServerContext} from '../context';
-import {MINUTE_MS} from '../duration';
 import {HttpError} from '../errors';
 import {createRateLimitOptions} from '../http/callerLimits';
 import {chargeQuota, REQUEST_LIMIT} from './backupLimits';
 import {type LockedBackup, runUpload} from './backupLock';
-import {collectGarbage} from './garbageCollection';
-import {deleteBackup, findHead, formatEtag, storeHead} from './headRepository';
+import {collectParts, scheduleGarbageCollection} from './garbageCollection';
+import {eraseBackup, findHead, formatEtag, storeHead} from './headRepository';
 import {
   findMissingNames,
   findPart,
@@ -27,7 +26,8 @@ import {
 
 const HEAD_URL = '/backup/:code';
 const PART_URL = `${HEAD_URL}/parts/:name`;
-const COLLECTION_INTERVAL_MS = 60 * MINUTE_MS;
+/** Keeps a DELETE within the app's timeout. The hourly collection deletes any remaining parts. */
+const MAX_ERASURE_BATCH_COUNT = 5;
 
 const NAME_SCHEMA = {type: 'string', pattern: PART_NAME_PATTERN};
 /** A GET of the head skips this, so that a malformed code is an unknown code. */
@@ -111,7 +111,9 @@ export function registerBackupRoutes(
   });
 
   app.delete<HeadRoute>(HEAD_URL, options, async (request, reply) => {
-    await deleteBackup(pool, hashCode(request), request.headers);
+    const id = hashCode(request);
+    await eraseBackup(pool, id, request.headers);
+    await collectParts(pool, id, MAX_ERASURE_BATCH_COUNT);
     return reply.status(204).send();
   });
 
@@ -142,12 +144,7 @@ export function registerBackupRoutes(
     }),
   );
 
-  const collectionTimer = setInterval(() => {
-    collectGarbage(pool).catch(error =>
-      app.log.error({err: error}, 'Backup garbage collection failed'),
-    );
-  }, COLLECTION_INTERVAL_MS);
-  app.addHook('onClose', async () => clearInterval(collectionTimer));
+  scheduleGarbageCollection(app, pool);
 }
 
 /** The code authorizes access to a backup, so a database dump must not reveal it. */

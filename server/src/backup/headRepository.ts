@@ -4,7 +4,7 @@ import type {Upload} from '../../../contract/backup';
 import {runInTransaction} from '../database';
 import {HttpError} from '../errors';
 import {lockBackup, type LockedBackup} from './backupLock';
-import {retainParts} from './partRepository';
+import {releaseHeadParts, retainParts} from './partRepository';
 
 interface StoredHead {
   sealed: Buffer;
@@ -39,30 +39,37 @@ export async function storeHead(
   }
   assertPreconditions(backup, headers);
   await retainParts(backup, childNames);
-  await backup.client.query(
-    `UPDATE backup_parts SET reference_count = reference_count - 1, last_reachable_at = now()
-      WHERE backup_id = $1 AND name = ANY($2)`,
-    [backup.id, backup.headChildNames],
-  );
+  await releaseHeadParts(backup);
   await backup.client.query(
     `UPDATE backups
-      SET head = $2, head_checksum = $3, head_child_names = $4, head_stored_at = clock_timestamp()
+      SET head = $2, head_checksum = $3, head_child_names = $4,
+        head_stored_at = clock_timestamp(), is_erased = false
       WHERE id = $1`,
     [backup.id, sealed, checksum, childNames],
   );
 }
 
-/** Succeeds if the backup does not exist, so that a repeated request is harmless. */
-export function deleteBackup(
+/**
+ * Deletes the head, and leaves the parts to garbage collection, which takes minutes for a large
+ * backup. Succeeds if there is nothing to erase, so that a repeated request is harmless.
+ */
+export function eraseBackup(
   pool: Pool,
   id: Buffer,
   headers: IncomingHttpHeaders,
 ): Promise<void> {
   return runInTransaction(pool, async client => {
     const backup = await lockBackup(client, id);
-    if (backup) {
+    if (backup && !backup.isErased) {
       assertPreconditions(backup, headers);
-      await client.query('DELETE FROM backups WHERE id = $1', [id]);
+      await releaseHeadParts(backup);
+      await client.query(
+        `UPDATE backups
+          SET head = NULL, head_checksum = NULL, head_child_names = NULL, head_stored_at = NULL,
+            is_erased = true
+          WHERE id = $1`,
+        [id],
+      );
     }
   });
 }
