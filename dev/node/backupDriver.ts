@@ -11,7 +11,6 @@ import {
 import {writeBackupFiles} from '@/features/backup/model/file/writeBackupFiles';
 import {createBackupCipher} from '@/features/backup/model/format/backupCipher';
 import type {BackupSource} from '@/features/backup/model/restore/backupSource';
-import {previewRestore} from '@/features/backup/model/restore/previewRestore';
 import {loadOwnCipher} from '@/features/backup/model/restoreCodeStore';
 
 export async function getRestoreCode({
@@ -51,7 +50,7 @@ export async function restoreFromCloud(
   restoreCode: string,
 ): Promise<void> {
   const task = await createTask(logbook, restoreCode);
-  await restoreFromSource(logbook, task, await openCloudSource(task));
+  await restoreFromSource(logbook, task, () => openCloudSource(task));
 }
 
 export interface FileBackup {
@@ -96,24 +95,20 @@ export async function restoreFromFiles(
     return path;
   }
 
-  const source = await openFileSource(task, await copyVolume(1), request =>
-    copyVolume(chooseVolume(request)),
+  await restoreFromSource(logbook, task, async () =>
+    openFileSource(task, await copyVolume(1), request =>
+      copyVolume(chooseVolume(request)),
+    ),
   );
-  await restoreFromSource(logbook, task, source);
 }
 
 async function restoreFromSource(
-  {database, backupManager}: Logbook,
+  {backupManager}: Logbook,
   task: BackupTask,
-  source: BackupSource,
+  openSource: () => Promise<BackupSource>,
 ): Promise<void> {
-  try {
-    await runRestore(
-      backupManager,
-      task,
-      await previewRestore(database, source),
-    );
-  } finally {
-    await source.close();
-  }
+  await runRestore(backupManager, task, {
+    openSource,
+    waitForConfirmation: async () => undefined,
+  });
 }

@@ -9,6 +9,7 @@ import {ApiError} from '@/shared/api/apiError';
 import {
   backUpToCloud,
   backUpToFiles,
+  createTask,
   restoreFromCloud,
   restoreFromFiles,
 } from '../../dev/node/backupDriver';
@@ -161,4 +162,60 @@ test('deleting erases the backup and switches App Cloud off', async () => {
 
   expect(phone.uploads.size).toBe(0);
   expect(phone.settingsStore.getState().cloudBackupOn).toBe(false);
+});
+
+test('a deleted backup is created again when App Cloud is switched on', async () => {
+  const phone = await openPhoneWithJob();
+  const restoreCode = await backUpToCloud(phone);
+  await deleteCloudBackup(phone.backupManager);
+
+  await backUpToCloud(phone);
+
+  expect(await dumpCloudBackup(phone.uploads, restoreCode)).toEqual(
+    await dumpLog(phone),
+  );
+});
+
+test('a phone still owns its backup after a restore whose last response was lost', async () => {
+  const phone = await openPhoneWithJob();
+  const restoreCode = await backUpToCloud(phone);
+  const {backupApi} = phone.services;
+  jest.spyOn(backupApi, 'putHead').mockImplementationOnce(async (...args) => {
+    await backupApi.putHead(...args);
+    throw new ApiError('offline');
+  });
+  await expect(restoreFromCloud(phone, restoreCode)).rejects.toThrow(
+    'no signal',
+  );
+
+  await expect(backUpToCloud(phone)).resolves.toBe(restoreCode);
+});
+
+test('a corrupt head is a conflict, so that a new code is offered', async () => {
+  const phone = await openPhoneWithJob();
+  const {cipher} = await createTask(phone, await backUpToCloud(phone));
+  phone.uploads.get(cipher.backupId)!.sealed.fill(0);
+
+  await expect(backUpToCloud(phone)).rejects.toThrow('damaged');
+
+  expect(phone.backupManager.statusStore.getState().hasConflict).toBe(true);
+});
+
+test.each<[string, (phone: BackupPhone) => Promise<void>]>([
+  ['a new code', phone => switchToNewCode(phone.backupManager)],
+  [
+    'a restore under another code',
+    async phone => {
+      const otherPhone = await openPhone(phone.uploads);
+      await insertJob(otherPhone.database);
+      await restoreFromCloud(phone, await backUpToCloud(otherPhone));
+    },
+  ],
+])('a file backup no longer counts after %s', async (_, changeCode) => {
+  const phone = await openPhoneWithJob();
+  await backUpToFiles(phone);
+
+  await changeCode(phone);
+
+  expect(phone.backupManager.statusStore.getState().fileBackupAt).toBeNull();
 });

@@ -1,7 +1,11 @@
 import {createAppRuntime} from '@/app/startup/appRuntime';
 import {postponeReminder} from '@/features/backup/model/backupCommands';
-import {startBackupScheduler} from '@/features/backup/model/backupScheduler';
+import {
+  runBackgroundUpload,
+  startBackupScheduler,
+} from '@/features/backup/model/backupScheduler';
 import {isReminderDue} from '@/features/backup/model/reminder';
+import {getUploadDelayMs} from '@/features/backup/model/uploadSchedule';
 import {DAY_MS, MINUTE_MS} from '@/shared/lib/duration';
 import {createFakeBackgroundTask} from '../../dev/fakes/fakeBackgroundTask';
 import {
@@ -11,7 +15,11 @@ import {
 } from '../../dev/node/backupDriver';
 import {insertJob} from '../support/builders';
 import {dumpLog} from '../support/dumpLog';
-import {dumpCloudBackup, openPhoneWithJob} from './support/backupPhone';
+import {
+  dumpCloudBackup,
+  openPhoneWithJob,
+  restartPhone,
+} from './support/backupPhone';
 
 beforeEach(() => jest.useFakeTimers({doNotFake: ['nextTick', 'setImmediate']}));
 afterEach(() => jest.clearAllTimers());
@@ -86,6 +94,41 @@ test('a clock that was set back does not suspend uploads', async () => {
   expect(await advanceMinutes(15)).toBe(1);
 });
 
+test('a clock that was set back does not suspend retries', async () => {
+  const {advanceMinutes, conditions} = await startPhone(true);
+  conditions.setState({isOnline: false});
+  await advanceMinutes(0);
+
+  conditions.setState({clockOffsetMs: -DAY_MS});
+
+  expect(await advanceMinutes(1)).toBe(1);
+});
+
+test('a restart does not shorten the 15 minutes', async () => {
+  const phone = await startPhone(true);
+  await phone.advanceMinutes(0);
+  await insertJob(phone.database);
+  await phone.advanceMinutes(5);
+
+  const {context, statusStore} = (await restartPhone(phone)).backupManager;
+
+  expect(
+    getUploadDelayMs(context, statusStore.getState())! / MINUTE_MS,
+  ).toBeCloseTo(10);
+});
+
+test('a change made while Pro had lapsed is uploaded when Pro returns', async () => {
+  const {advanceMinutes, database, entitlementStore} = await startPhone(true);
+  await advanceMinutes(0);
+  await entitlementStore.updateState({isPro: false});
+  await insertJob(database);
+  await advanceMinutes(60);
+
+  await entitlementStore.updateState({isPro: true});
+
+  expect(await advanceMinutes(0)).toBe(1);
+});
+
 test('the wait doubles after each failure, up to an hour', async () => {
   const {advanceMinutes, conditions} = await startPhone(true);
   conditions.setState({isOnline: false});
@@ -125,6 +168,19 @@ test('the background task uploads the last job after the app has closed', async 
   ).toEqual(await dumpLog(phone));
 });
 
+test('the background task does not wait out a backoff', async () => {
+  const {advanceMinutes, backupManager, conditions, scheduler} =
+    await startPhone(true);
+  conditions.setState({isOnline: false});
+  await advanceMinutes(0);
+  scheduler.stop();
+  conditions.setState({isOnline: true});
+
+  await runBackgroundUpload(backupManager, new AbortController().signal);
+
+  expect(backupManager.statusStore.getState().cloudBackupAt).not.toBeNull();
+});
+
 test('the background task stops when its time runs out', async () => {
   const phone = await startPhone(true);
   const controller = new AbortController();
@@ -149,6 +205,19 @@ describe('the reminder', () => {
     expect(hasReminder()).toBe(false);
 
     await advanceMinutes(DAY_MINUTES);
+
+    expect(hasReminder()).toBe(true);
+  });
+
+  test('is due a week after a clock that was ahead is corrected', async () => {
+    const {advanceMinutes, backupManager, conditions, database, hasReminder} =
+      await startPhone(false);
+    conditions.setState({clockOffsetMs: 365 * DAY_MS});
+    await postponeReminder(backupManager);
+
+    conditions.setState({clockOffsetMs: 0});
+    await insertJob(database);
+    await advanceMinutes(7 * DAY_MINUTES);
 
     expect(hasReminder()).toBe(true);
   });

@@ -57,7 +57,12 @@ export function createHttpBackupApi(httpClient: HttpClient): BackupApi {
       if (isNotFound(response)) {
         return null;
       }
-      return {sealed: readBinaryBody(response), etag: response.headers.etag};
+      // If a proxy has removed the ETag, the next write would have no precondition.
+      const {etag} = response.headers;
+      if (!etag) {
+        throw new ApiError('unavailable');
+      }
+      return {sealed: readBinaryBody(response), etag};
     },
     async putHead(request, upload, expectedEtag) {
       await sendRequest(

@@ -25,7 +25,7 @@ export class HeadChangedError extends UserFacingError {
 export class BackupFullError extends UserFacingError {
   constructor() {
     super(
-      `Your cloud backup has reached its limit of ${MAX_BACKUP_GIB} GB. Save a backup file to keep your log safe.`,
+      `Your cloud backup has reached its limit of ${MAX_BACKUP_GIB} GB. Save a backup file to keep your log safe, then delete old jobs or photos.`,
     );
   }
 }

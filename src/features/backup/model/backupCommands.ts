@@ -1,21 +1,25 @@
+import {waitForPendingPhotos} from '@/entities/photo/model/photoQueue';
 import type {BackupContext, BackupTask} from './backupContext';
 import type {BackupManager} from './backupManager';
 import {buildCloudReset, updateBackupState} from './backupState';
 import {NO_FAILURE} from './backupStatus';
 import {createCloudSession} from './cloud/cloudSession';
 import {verifyHeadOwnership} from './cloud/headOwnership';
+import type {Head} from './format/head';
 import {scheduleReminder} from './reminder';
-import type {RestorePreview} from './restore/previewRestore';
+import type {BackupSource} from './restore/backupSource';
+import {previewRestore, type RestorePreview} from './restore/previewRestore';
 import {restoreBackup} from './restore/restoreBackup';
 import {loadOwnCipher, storeNewCode} from './restoreCodeStore';
 
 /** Runs a command after which the last upload's failure no longer applies. */
-async function runCommand(
+async function runCommand<Result>(
   manager: BackupManager,
-  command: (context: BackupContext) => Promise<void>,
-): Promise<void> {
-  await manager.runExclusive(() => command(manager.context));
+  command: (context: BackupContext) => Promise<Result>,
+): Promise<Result> {
+  const result = await manager.runExclusive(() => command(manager.context));
   manager.statusStore.setState(NO_FAILURE);
+  return result;
 }
 
 /** Switching off leaves the cloud backup in place. */
@@ -54,12 +58,30 @@ export function deleteCloudBackup(manager: BackupManager): Promise<void> {
   });
 }
 
+interface RestoreSteps {
+  openSource(): Promise<BackupSource>;
+  /** Rejects if the driver declines. */
+  waitForConfirmation(preview: RestorePreview): Promise<void>;
+}
+
+/** Resolves to the restored head. Uploads wait throughout, because one would replace that head. */
 export function runRestore(
   manager: BackupManager,
   task: BackupTask,
-  preview: RestorePreview,
-): Promise<void> {
-  return runCommand(manager, () => restoreBackup(task, preview));
+  {openSource, waitForConfirmation}: RestoreSteps,
+): Promise<Head> {
+  return runCommand(manager, async ({database}) => {
+    await waitForPendingPhotos();
+    const source = await openSource();
+    try {
+      const preview = await previewRestore(database, source);
+      await waitForConfirmation(preview);
+      await restoreBackup(task, preview);
+      return source.head;
+    } finally {
+      await source.close();
+    }
+  });
 }
 
 export async function markCodeSaved({

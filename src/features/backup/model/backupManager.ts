@@ -45,7 +45,7 @@ export async function openBackupManager(
   async function refreshStatus(): Promise<void> {
     try {
       statusStore.setState(await readStoredStatus(database));
-      if (needsReminder(statusStore.getState())) {
+      if (needsReminder(statusStore.getState(), services.clock.now())) {
         await scheduleReminder(context);
         statusStore.setState(await readStoredStatus(database));
       }

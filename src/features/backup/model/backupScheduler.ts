@@ -72,10 +72,9 @@ export async function runBackgroundUpload(
   signal: AbortSignal,
 ): Promise<void> {
   await manager.refreshStatus();
-  if (
-    !signal.aborted &&
-    getUploadDelayMs(manager.context, manager.statusStore.getState()) === 0
-  ) {
+  // The system already spaces these runs, and may not grant another for hours.
+  const status = {...manager.statusStore.getState(), retryAt: 0};
+  if (!signal.aborted && getUploadDelayMs(manager.context, status) === 0) {
     signal.addEventListener('abort', manager.cancelUpload);
     await manager.runUpload();
     signal.removeEventListener('abort', manager.cancelUpload);

@@ -28,6 +28,8 @@ export interface BackupState {
   restoredSettings: string | null;
 }
 
+export const NO_FILE_BACKUP = {fileRevision: 0, fileBackupAt: null};
+
 export interface LogCounts {
   revision: number;
   pendingRecordCount: number;
@@ -70,6 +72,25 @@ export async function assertRevision(
   }
 }
 
+/** Commits `statements`, or rejects with a LogChangedError if the log is not at `expectedRevision`. */
+export async function writeAtRevision(
+  database: Database,
+  expectedRevision: number,
+  statements: SqlStatement[],
+): Promise<void> {
+  // At any other revision this violates NOT NULL, which rolls the batch back.
+  const guard = {
+    sql: 'UPDATE backupState SET revision = NULL WHERE revision != ?',
+    params: [expectedRevision],
+  };
+  try {
+    await database.write([guard, ...statements]);
+  } catch (error) {
+    await assertRevision(database, expectedRevision);
+    throw error;
+  }
+}
+
 export function buildStateUpdate(changes: Partial<BackupState>): SqlStatement {
   const assignments = Object.keys(changes).map(column => `${column} = ?`);
   return {
@@ -89,6 +110,7 @@ export function updateBackupState(
 export function buildCloudReset(): SqlStatement[] {
   return [
     ...MARK_ALL_RECORDS_PENDING,
+    {sql: 'UPDATE backupRecords SET partNames = NULL'},
     buildStateUpdate({
       headId: null,
       pendingHeadId: null,

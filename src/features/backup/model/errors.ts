@@ -22,12 +22,17 @@ export class UnsupportedBackupVersionError extends UserFacingError {
   }
 }
 
-/** The stored head was not written by this phone's current log. */
+const CONFLICT_MESSAGES = {
+  foreignHead:
+    'The cloud backup was last saved from another phone or another log, so this phone will not change it.',
+  corruptHead:
+    'The cloud backup is damaged. Keep this phone’s log to start a new one.',
+};
+
+/** The stored head cannot be shown to have been written by this phone's current log. */
 export class BackupConflictError extends UserFacingError {
-  constructor() {
-    super(
-      'The cloud backup was last saved from another phone or another log, so this phone will not change it.',
-    );
+  constructor(reason: keyof typeof CONFLICT_MESSAGES) {
+    super(CONFLICT_MESSAGES[reason]);
   }
 }
 

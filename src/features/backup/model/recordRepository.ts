@@ -7,9 +7,18 @@ import {
   type RecordKey,
 } from './format/indexParts';
 
-/** A record that has changed since it was last uploaded. */
-export interface PendingRecord extends RecordKey {
+/** A record that has changed since its last upload, whose parts `partNames` still lists. */
+export interface PendingRecord extends RecordEntry {
   pendingRevision: number;
+}
+
+interface RecordRow extends RecordKey {
+  /** JSON, or null before the first upload. */
+  partNames: string | null;
+}
+
+function parsePartNames({partNames}: RecordRow): string[] {
+  return JSON.parse(partNames ?? '[]');
 }
 
 export const MARK_ALL_RECORDS_PENDING: readonly SqlStatement[] = [
@@ -19,14 +28,14 @@ export const MARK_ALL_RECORDS_PENDING: readonly SqlStatement[] = [
   {sql: 'DELETE FROM backupGroups'},
 ];
 
-export function listPendingRecords(
+export async function listPendingRecords(
   database: Database,
   limit: number,
 ): Promise<PendingRecord[]> {
-  return database.query(
-    `SELECT position, rootTable, rootId, pendingRevision FROM backupRecords
-      WHERE pendingRevision > 0 LIMIT ${limit}`,
+  const rows = await database.query<RecordRow & {pendingRevision: number}>(
+    `SELECT * FROM backupRecords WHERE pendingRevision > 0 LIMIT ${limit}`,
   );
+  return rows.map(row => ({...row, partNames: parsePartNames(row)}));
 }
 
 /** `entry` is undefined for a deleted record. A record that has changed again stays pending. */
@@ -64,13 +73,10 @@ export async function listGroupRecords(
   database: Database,
   groupIndex: number,
 ): Promise<RecordEntry[]> {
-  const rows = await database.query<RecordKey & {partNames: string | null}>(
+  const rows = await database.query<RecordRow>(
     `SELECT position, rootTable, rootId, partNames FROM backupRecords
       WHERE position >= ? AND position < ? ORDER BY position`,
     [groupIndex * FAN_OUT, (groupIndex + 1) * FAN_OUT],
   );
-  return rows.map(row => ({
-    ...row,
-    partNames: JSON.parse(row.partNames ?? '[]'),
-  }));
+  return rows.map(row => ({...row, partNames: parsePartNames(row)}));
 }

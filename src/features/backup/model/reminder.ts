@@ -5,9 +5,11 @@ import {type BackupState, updateBackupState} from './backupState';
 const REMINDER_DELAY_MS = 7 * DAY_MS;
 
 /** True if the log has changes that no backup of either kind holds, and no reminder is set for them. */
-export function needsReminder(state: BackupState): boolean {
+export function needsReminder(state: BackupState, now: number): boolean {
+  // A reminder further off than the delay was set while the clock was wrong.
+  const isReminderSet = isReminderDue(state, now + REMINDER_DELAY_MS);
   return (
-    state.reminderDueAt === null &&
+    !isReminderSet &&
     state.revision > Math.max(state.cloudRevision, state.fileRevision)
   );
 }

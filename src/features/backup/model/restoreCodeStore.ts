@@ -1,8 +1,10 @@
+import pLimit from 'p-limit';
 import {DEFAULT_SETTINGS} from '@/entities/settings/model/settings';
 import type {BackupContext} from './backupContext';
 import {
   buildCloudReset,
   buildStateUpdate,
+  NO_FILE_BACKUP,
   readBackupState,
   updateBackupState,
 } from './backupState';
@@ -13,13 +15,16 @@ const CODE_KEY = 'restoreCode';
 /** The code of a restore in progress. It replaces the phone's own after the swap. */
 const PENDING_CODE_KEY = 'pendingRestoreCode';
 
+/** Not the database's lock, or saving a job would wait for the keychain. */
+const runExclusive = pLimit(1);
+
 /** Resolves to the cipher of this phone's Restore Code, which the first call creates. */
 export async function loadOwnCipher(
   context: BackupContext,
 ): Promise<BackupCipher> {
   const {database, services} = context;
   await completeRestore(context);
-  return database.runExclusive(async () => {
+  return runExclusive(async () => {
     const restoreCode =
       (await services.secretStore.getItem(CODE_KEY)) ??
       (await storeNewCode(context));
@@ -27,7 +32,11 @@ export async function loadOwnCipher(
     if ((await readBackupState(database)).keyId !== cipher.keyId) {
       await database.writeSilently([
         ...buildCloudReset(),
-        buildStateUpdate({keyId: cipher.keyId, codeSavedAt: null}),
+        buildStateUpdate({
+          ...NO_FILE_BACKUP,
+          keyId: cipher.keyId,
+          codeSavedAt: null,
+        }),
       ]);
     }
     return cipher;
@@ -69,7 +78,7 @@ function completeRestore({
   settingsStore,
   services: {secretStore},
 }: BackupContext): Promise<void> {
-  return database.runExclusive(async () => {
+  return runExclusive(async () => {
     const {restoredSettings} = await readBackupState(database);
     if (restoredSettings === null) {
       return;

@@ -29,11 +29,14 @@ export function getUploadDelayMs(
   if (!isAllowed || !hasCloudChanges(status, settings)) {
     return null;
   }
-  const {cloudBackupAt, retryAt} = status;
-  // A backup in the future means that the clock was wrong, which must not suspend backups.
-  const intervalEnd =
-    cloudBackupAt === null || cloudBackupAt > now
-      ? now
-      : cloudBackupAt + UPLOAD_INTERVAL_MS;
-  return Math.max(now, intervalEnd, retryAt) - now;
+  const intervalEnd = (status.cloudBackupAt ?? -Infinity) + UPLOAD_INTERVAL_MS;
+  return Math.max(
+    getWaitMs(intervalEnd - now, UPLOAD_INTERVAL_MS),
+    getWaitMs(status.retryAt - now, MAX_RETRY_DELAY_MS),
+  );
+}
+
+/** A wait longer than `maxWaitMs` means that the clock was set back, which must not suspend backups. */
+function getWaitMs(remainingMs: number, maxWaitMs: number): number {
+  return remainingMs > maxWaitMs ? 0 : Math.max(remainingMs, 0);
 }

@@ -5,16 +5,17 @@ import {showToast} from '@/shared/ui/toast';
 import {BINARY_CONTENT_TYPE} from '@contract/backup';
 import type {BackupTask} from './backupContext';
 import {writeBackupFiles, type WrittenVolume} from './file/writeBackupFiles';
-import {useBackupManager} from './useBackupManager';
 
 export type FileDestination = 'picker' | 'shareSheet';
 
-/** The returned function rejects with an AbortError if the driver does not save every volume. */
+/**
+ * The returned function rejects with an AbortError if the driver does not save every volume.
+ * It must be called under the BackupManager's `runExclusive`.
+ */
 export function useBackupFileWriter(): (
   task: BackupTask,
   destination: FileDestination,
 ) => Promise<void> {
-  const manager = useBackupManager();
   const {filePicker, fileSystem, shareSheet} = useServices();
 
   async function saveVolume({path}: WrittenVolume): Promise<void> {
@@ -46,11 +47,9 @@ export function useBackupFileWriter(): (
   }
 
   return async (task, destination) => {
-    await manager.runExclusive(() =>
-      writeBackupFiles(
-        task,
-        destination === 'picker' ? saveVolume : shareVolume,
-      ),
+    await writeBackupFiles(
+      task,
+      destination === 'picker' ? saveVolume : shareVolume,
     );
     showToast({message: 'Backup saved'});
   };

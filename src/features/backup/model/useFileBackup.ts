@@ -11,7 +11,7 @@ interface FileBackup {
 }
 
 export function useFileBackup(): FileBackup {
-  const {context} = useBackupManager();
+  const {context, runExclusive} = useBackupManager();
   const writeFiles = useBackupFileWriter();
   const task = useBackupTask('The backup was not saved.');
   const setPreferred = useAction(
@@ -26,7 +26,9 @@ export function useFileBackup(): FileBackup {
     saveBackup: destination =>
       task.run(async controls => {
         const cipher = await loadOwnCipher(context);
-        await writeFiles({...context, ...controls, cipher}, destination);
+        await runExclusive(() =>
+          writeFiles({...context, ...controls, cipher}, destination),
+        );
       }),
   };
 }

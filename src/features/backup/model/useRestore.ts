@@ -5,7 +5,7 @@ import {showToast} from '@/shared/ui/toast';
 import {runRestore} from './backupCommands';
 import type {BackupTask, TaskControls} from './backupContext';
 import {type BackupCipher, createBackupCipher} from './format/backupCipher';
-import {previewRestore, type RestorePreview} from './restore/previewRestore';
+import type {RestorePreview} from './restore/previewRestore';
 import {useBackupManager} from './useBackupManager';
 import {type BackupLocation, useRestoreSource} from './useRestoreSource';
 
@@ -34,15 +34,16 @@ export function useRestore(): Restore {
   const [step, setStep] = useState<RestoreStep>({name: 'enteringCode'});
   const {context} = manager;
 
-  function waitForConfirmation(
+  async function waitForConfirmation(
     {cipher, signal}: BackupTask,
     preview: RestorePreview,
   ): Promise<void> {
     throwIfAborted(signal);
-    return new Promise((resolve, reject) => {
+    await new Promise<void>((resolve, reject) => {
       signal.addEventListener('abort', () => reject(new AbortError()));
       setStep({name: 'confirming', preview, cipher, confirm: resolve});
     });
+    setStep({name: 'restoring'});
   }
 
   return {
@@ -53,17 +54,13 @@ export function useRestore(): Restore {
         restoreCode,
       );
       const task = {...context, ...controls, cipher};
-      const source = await openSource(task, location);
       try {
-        const preview = await previewRestore(context.database, source);
-        await waitForConfirmation(task, preview);
-        setStep({name: 'restoring'});
-        await runRestore(manager, task, preview);
-        showToast({
-          message: `${formatCount(source.head.jobCount, 'job')} restored`,
+        const {jobCount} = await runRestore(manager, task, {
+          openSource: () => openSource(task, location),
+          waitForConfirmation: preview => waitForConfirmation(task, preview),
         });
+        showToast({message: `${formatCount(jobCount, 'job')} restored`});
       } finally {
-        await source.close();
         setStep({name: 'enteringCode'});
       }
     },

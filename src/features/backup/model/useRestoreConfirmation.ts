@@ -22,6 +22,7 @@ export function useRestoreConfirmation({
   return {
     saveTask,
     // Under the entered code, because the restore replaces this phone's own.
+    // The restore that awaits confirmation already excludes other backups.
     saveLocalLog: () =>
       saveTask.run(controls =>
         writeFiles({...context, ...controls, cipher}, 'picker'),

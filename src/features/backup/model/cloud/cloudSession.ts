@@ -48,15 +48,11 @@ export function createCloudSession({
     try {
       return await limit(call);
     } catch (error) {
-      const kind = getErrorKind(error);
       const delayMs = RETRY_DELAYS_MS[retryCount];
-      if (
-        (kind !== 'timeout' && kind !== 'unavailable') ||
-        delayMs === undefined
-      ) {
+      if (!isRetryable(error) || delayMs === undefined) {
         throw error;
       }
-      if (kind === 'timeout') {
+      if (getErrorKind(error) === 'timeout') {
         // The link may be too slow to share.
         limit.concurrency = 1;
       }
@@ -78,31 +74,30 @@ export function createCloudSession({
   }
 
   return {
-    async readHead() {
-      const stored = await callWithRetry(() => backupApi.getHead(request));
-      return (
-        stored && {
-          head: decodeJson(await cipher.unsealContent(stored.sealed)),
-          etag: stored.etag,
-        }
-      );
-    },
+    readHead: () =>
+      callWithRetry(async () => {
+        const stored = await backupApi.getHead(request);
+        return (
+          stored && {
+            head: decodeJson<Head>(await cipher.unsealContent(stored.sealed)),
+            etag: stored.etag,
+          }
+        );
+      }),
     async storeHead(head, expectedEtag) {
       const upload = await createUpload(encodeJson(head), [head.rootName]);
       await callWithRetry(() =>
         backupApi.putHead(request, upload, expectedEtag),
       );
     },
-    async readPart(name) {
-      const sealed = await callWithRetry(() =>
-        backupApi.getPart(request, name),
+    readPart: name =>
+      callWithRetry(async () =>
+        cipher.unsealPart(name, await backupApi.getPart(request, name)),
       ).catch(error => {
         throw getErrorKind(error) === 'notFound'
           ? new CorruptBackupError()
           : error;
-      });
-      return cipher.unsealPart(name, sealed);
-    },
+      }),
     async storePart({name, content, childNames}) {
       const upload = await createUpload(content, childNames);
       await callWithRetry(() => backupApi.putPart(request, name, upload));
@@ -121,6 +116,16 @@ export function createCloudSession({
     deleteBackup: expectedEtag =>
       callWithRetry(() => backupApi.deleteBackup(request, expectedEtag)),
   };
+}
+
+/** Content that fails verification may have been corrupted in transit. */
+function isRetryable(error: unknown): boolean {
+  const kind = getErrorKind(error);
+  return (
+    kind === 'timeout' ||
+    kind === 'unavailable' ||
+    error instanceof CorruptBackupError
+  );
 }
 
 function getErrorKind(error: unknown): ApiErrorKind | null {

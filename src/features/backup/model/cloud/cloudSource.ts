@@ -1,8 +1,8 @@
-import {v4 as createUuid} from 'uuid';
 import type {BackupTask} from '../backupContext';
 import {UnknownCodeError} from '../errors';
 import type {BackupSource} from '../restore/backupSource';
 import {createCloudSession} from './cloudSession';
+import {chooseClaimId} from './headOwnership';
 
 export async function openCloudSource(task: BackupTask): Promise<BackupSource> {
   const session = createCloudSession(task);
@@ -16,7 +16,7 @@ export async function openCloudSource(task: BackupTask): Promise<BackupSource> {
     openRows: async () => session.readPart,
     openFile: async () => session.readPart,
     async claimHead() {
-      const id = createUuid();
+      const id = await chooseClaimId(task.database, stored.head.id);
       await session.storeHead({...stored.head, id}, stored.etag);
       return id;
     },

@@ -5,7 +5,7 @@ import {
   readBackupState,
   updateBackupState,
 } from '../backupState';
-import {BackupConflictError} from '../errors';
+import {BackupConflictError, CorruptBackupError} from '../errors';
 import type {CloudSession} from './cloudSession';
 
 /**
@@ -16,7 +16,11 @@ export async function verifyHeadOwnership(
   database: Database,
   session: CloudSession,
 ): Promise<string | null> {
-  const stored = await session.readHead();
+  const stored = await session.readHead().catch(error => {
+    throw error instanceof CorruptBackupError
+      ? new BackupConflictError('corruptHead')
+      : error;
+  });
   const {headId, pendingHeadId} = await readBackupState(database);
   if (!stored) {
     if (headId !== null) {
@@ -31,7 +35,7 @@ export async function verifyHeadOwnership(
       pendingHeadId: null,
     });
   } else if (stored.head.id !== headId) {
-    throw new BackupConflictError();
+    throw new BackupConflictError('foreignHead');
   }
   return stored.etag;
 }
@@ -42,4 +46,13 @@ export async function reserveHeadId(database: Database): Promise<string> {
     (await readBackupState(database)).pendingHeadId ?? createUuid();
   await updateBackupState(database, {pendingHeadId});
   return pendingHeadId;
+}
+
+/** The id with which a restore claims a head. Its owner keeps `storedId`, in case the restore then fails. */
+export async function chooseClaimId(
+  database: Database,
+  storedId: string,
+): Promise<string> {
+  const {headId, pendingHeadId} = await readBackupState(database);
+  return [headId, pendingHeadId].includes(storedId) ? storedId : createUuid();
 }

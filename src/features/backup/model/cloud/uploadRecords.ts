@@ -6,6 +6,7 @@ import {readFilePart} from '../format/fileParts';
 import {serializeRecords} from '../format/recordParts';
 import {buildMarkUploaded, listPendingRecords} from '../recordRepository';
 import type {CloudSession} from './cloudSession';
+import {readStoredFiles} from './storedFiles';
 
 /** The records that share one query for missing parts and one commit. */
 const BATCH_SIZE = 8;
@@ -47,7 +48,8 @@ async function uploadBatch(
   session: CloudSession,
 ): Promise<void> {
   const pendingRecords = await listPendingRecords(task.database, BATCH_SIZE);
-  const records = await serializeRecords(task, pendingRecords);
+  const storedFiles = await readStoredFiles(session, pendingRecords);
+  const records = await serializeRecords(task, pendingRecords, storedFiles);
   const recordParts = records.flatMap(record => record.parts);
   const fileParts = records
     .flatMap(record => record.files)

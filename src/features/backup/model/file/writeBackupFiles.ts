@@ -1,4 +1,5 @@
 import {v4 as createUuid} from 'uuid';
+import {waitForPendingPhotos} from '@/entities/photo/model/photoQueue';
 import {getLondonDate} from '@/shared/lib/londonTime';
 import {type BackupTask, createSubtask} from '../backupContext';
 import {assertRevision, readLogCounts} from '../backupState';
@@ -9,13 +10,11 @@ import {
 } from '../fileEntryRepository';
 import {readFilePart} from '../format/fileParts';
 import {createHead, type Head} from '../format/head';
-import {createGroupPart, storeIndexParts} from '../format/indexParts';
-import {serializeRecords} from '../format/recordParts';
 import {assertFreeSpace} from '../freeSpace';
-import {listGroupIndexes, listGroupRecords} from '../recordRepository';
 import {planVolumes} from './planVolumes';
 import {getVolumeIndex, MAX_VOLUME_BYTE_COUNT} from './volumeFormat';
 import {createVolumeWriter, type VolumeWriter} from './volumeWriter';
+import {writeRows} from './writeRows';
 
 const ROWS_PROGRESS_FRACTION = 0.3;
 
@@ -40,6 +39,7 @@ export async function writeBackupFiles(
   } = task;
   const directory = task.fileStore.createTemporaryPath('backup');
   const workingPath = `${directory}/volume`;
+  await waitForPendingPhotos();
   const counts = await readLogCounts(database);
 
   async function startVolume(): Promise<VolumeWriter> {
@@ -103,32 +103,6 @@ export async function writeBackupFiles(
       params: [counts.revision, createdAt, cipher.keyId],
     },
   ]);
-}
-
-/** Writes every record and the index, and resolves to the name of the root. */
-async function writeRows(
-  task: BackupTask,
-  writer: VolumeWriter,
-): Promise<string> {
-  const groupIndexes = await listGroupIndexes(task.database);
-  const groupNames: string[] = [];
-  for (const groupIndex of groupIndexes) {
-    const keys = await listGroupRecords(task.database, groupIndex);
-    const records = await serializeRecords(task, keys);
-    const groupPart = await createGroupPart(task.cipher, {
-      groupIndex,
-      records: records.map(record => record.entry),
-    });
-    for (const part of [
-      ...records.flatMap(record => record.parts),
-      groupPart,
-    ]) {
-      await writer.appendPart(part);
-    }
-    groupNames.push(groupPart.name);
-    task.onProgress(groupNames.length / groupIndexes.length);
-  }
-  return storeIndexParts(task.cipher, groupNames, writer.appendPart);
 }
 
 function formatFileName(

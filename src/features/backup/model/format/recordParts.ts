@@ -22,7 +22,7 @@ type Row = Record<string, SqlValue>;
 export interface RecordContent {
   /** Rows by table name. A table without rows is omitted. */
   tables: Record<string, Row[]>;
-  /** Omits a file that is missing from the phone, so that it cannot block every later backup. */
+  /** Omits a file that neither the phone nor the backup has, so that it cannot block every later backup. */
   files: FileEntry[];
 }
 
@@ -32,21 +32,27 @@ export interface SerializedRecord {
   parts: Part[];
 }
 
-/** Resolves to the records of `keys` that still exist. */
+/** Resolves to the records of `keys` that still exist. `storedFiles` are in the backup already, by path. */
 export async function serializeRecords(
   task: BackupTask,
   keys: RecordKey[],
+  storedFiles: ReadonlyMap<string, FileEntry> = new Map(),
 ): Promise<SerializedRecord[]> {
   const records: SerializedRecord[] = [];
   for (const {position, rootTable, rootId} of keys) {
     throwIfAborted(task.signal);
-    const content = await loadRecordContent(task, rootTable, rootId);
-    if (rootTable in content.tables) {
-      const parts = await createRecordParts(task, content);
+    const tables = await loadRecordRows(task, rootTable, rootId);
+    if (rootTable in tables) {
+      const files = await describeFiles(
+        task,
+        listFilePaths(tables),
+        storedFiles,
+      );
+      const parts = await createRecordParts(task, {tables, files});
       const partNames = parts.map(part => part.name);
       records.push({
         entry: {position, rootTable, rootId, partNames},
-        files: content.files,
+        files,
         parts,
       });
     }
@@ -61,32 +67,48 @@ export async function readRecordContent(
   return decodeJson(Buffer.concat(await Promise.all(partNames.map(readPart))));
 }
 
-async function loadRecordContent(
-  task: BackupTask,
+export function listFilePaths(tables: RecordContent['tables']): string[] {
+  return LOG_TABLES.flatMap(({name, fileColumns}) =>
+    (tables[name] ?? []).flatMap(row =>
+      fileColumns.flatMap(column => row[column] ?? []),
+    ),
+  ).map(String);
+}
+
+async function loadRecordRows(
+  {database}: BackupTask,
   rootTable: string,
   rootId: string,
-): Promise<RecordContent> {
-  const content: RecordContent = {tables: {}, files: []};
-  for (const table of LOG_TABLES.filter(
-    logTable => logTable.rootTable === rootTable,
-  )) {
-    const rows = await task.database.query<Row>(
-      `SELECT * FROM ${table.name} WHERE ${table.rootIdColumn} = ? ORDER BY rowid`,
+): Promise<RecordContent['tables']> {
+  const tables: RecordContent['tables'] = {};
+  const recordTables = LOG_TABLES.filter(
+    table => table.rootTable === rootTable,
+  );
+  for (const {name, rootIdColumn} of recordTables) {
+    const rows = await database.query<Row>(
+      `SELECT * FROM ${name} WHERE ${rootIdColumn} = ? ORDER BY rowid`,
       [rootId],
     );
     if (rows.length > 0) {
-      content.tables[table.name] = rows;
-    }
-    for (const path of rows.flatMap(row =>
-      table.fileColumns.map(column => row[column]),
-    )) {
-      const file = typeof path === 'string' && (await describeFile(task, path));
-      if (file) {
-        content.files.push(file);
-      }
+      tables[name] = rows;
     }
   }
-  return content;
+  return tables;
+}
+
+async function describeFiles(
+  task: BackupTask,
+  paths: string[],
+  storedFiles: ReadonlyMap<string, FileEntry>,
+): Promise<FileEntry[]> {
+  const files: FileEntry[] = [];
+  for (const path of paths) {
+    const file = storedFiles.get(path) ?? (await describeFile(task, path));
+    if (file) {
+      files.push(file);
+    }
+  }
+  return files;
 }
 
 /** Almost always one part. A name takes 35 bytes of JSON, so the parts can always list all of them. */

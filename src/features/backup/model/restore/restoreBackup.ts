@@ -9,6 +9,8 @@ import {
   assertRevision,
   buildCloudReset,
   buildStateUpdate,
+  NO_FILE_BACKUP,
+  writeAtRevision,
 } from '../backupState';
 import type {Head} from '../format/head';
 import {
@@ -38,15 +40,14 @@ export async function restoreBackup(
   // Before the swap, so that a restored log always owns its cloud backup.
   const headId = await source.claimHead();
 
-  // The lock keeps the file store from removing a reused file between the check and the swap.
-  await database.runExclusive(async () => {
-    await assertRevision(database, revision);
-    await database.write([
+  // The lock keeps an edit that has read the old log from writing to the new one.
+  await database.runExclusive(() =>
+    writeAtRevision(database, revision, [
       ...buildSwap(),
       ...buildStagingCleanup(),
       ...buildRestoredState(task, source.head, headId),
-    ]);
-  });
+    ]),
+  );
   await tryCompleteRestore(task);
 }
 
@@ -84,7 +85,12 @@ function buildRestoredState(
   }
   return [
     commonUpdate,
-    buildStateUpdate({headId, pendingHeadId: null, cloudBackupAt: createdAt}),
+    buildStateUpdate({
+      ...NO_FILE_BACKUP,
+      headId,
+      pendingHeadId: null,
+      cloudBackupAt: createdAt,
+    }),
     {sql: 'UPDATE backupState SET cloudRevision = revision'},
   ];
 }

@@ -13,7 +13,11 @@ import {
   type RecordEntry,
   visitGroups,
 } from '../format/indexParts';
-import {readRecordContent, type RecordContent} from '../format/recordParts';
+import {
+  listFilePaths,
+  readRecordContent,
+  type RecordContent,
+} from '../format/recordParts';
 import type {BackupSource} from './backupSource';
 import {
   getStagingTable,
@@ -106,14 +110,10 @@ function validateRecord(
       rows.flatMap(Object.keys).every(name => columnNames.includes(name))
     );
   });
-  const rowPaths = LOG_TABLES.flatMap(({name, fileColumns}) =>
-    (tables[name] ?? []).flatMap(row =>
-      fileColumns.flatMap(column => row[column] ?? []),
-    ),
-  );
-  const hasPlainPaths = [...rowPaths, ...files.map(file => file.path)].every(
-    path => FILE_NAME_PATTERN.test(String(path)),
-  );
+  const hasPlainPaths = [
+    ...listFilePaths(tables),
+    ...files.map(file => file.path),
+  ].every(path => FILE_NAME_PATTERN.test(path));
   if (!hasKnownNames || !hasPlainPaths) {
     throw new CorruptBackupError();
   }

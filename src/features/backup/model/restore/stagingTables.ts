@@ -43,6 +43,10 @@ export async function prepareStagingTables(
     {
       sql: `CREATE UNIQUE INDEX stagedFilesByPath ON ${STAGED_FILES_TABLE} (path)`,
     },
+    // A local file may have been damaged since it was hashed, so it is verified before reuse.
+    {
+      sql: `DELETE FROM ${FILE_CACHE_TABLE} WHERE path NOT IN (SELECT path FROM restoredFiles)`,
+    },
     buildStateUpdate({stagingId}),
   ]);
 }
