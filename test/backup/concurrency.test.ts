@@ -1,10 +1,6 @@
 import {setImmediate} from 'node:timers/promises';
 import {openLogbook} from '@/app/startup/openLogbook';
 import {deleteJob, updateJob} from '@/entities/job/model/jobRepository';
-import {
-  enqueuePhoto,
-  waitForPendingPhotos,
-} from '@/entities/photo/model/photoQueue';
 import {runRestore} from '@/features/backup/model/backupCommands';
 import {openCloudSource} from '@/features/backup/model/cloud/cloudSource';
 import {LogChangedError} from '@/features/backup/model/errors';
@@ -17,7 +13,7 @@ import {
 } from '../../dev/node/backupDriver';
 import {insertJob, NOW} from '../support/builders';
 import {dumpLog, dumpLogRows} from '../support/dumpLog';
-import {buildNewPhoto, getImageStorage} from '../support/images';
+import {buildNewPhoto} from '../support/images';
 import {openPhone, openPhoneWithJob} from './support/backupPhone';
 import {createConcurrentEdit, createFaultInjector} from './support/faults';
 
@@ -81,11 +77,7 @@ describe('a photo that is still in the queue', () => {
   async function startStoringPhoto(
     phone: Awaited<ReturnType<typeof openPhoneWithJob>>,
   ) {
-    enqueuePhoto(
-      phone.database,
-      getImageStorage(phone),
-      await buildNewPhoto(phone, phone.job.id),
-    );
+    phone.photoQueue.enqueuePhoto(await buildNewPhoto(phone, phone.job.id));
   }
 
   test('is included in a file backup', async () => {
@@ -104,7 +96,7 @@ describe('a photo that is still in the queue', () => {
     await startStoringPhoto(phone);
 
     await restoreFromCloud(phone, restoreCode);
-    await waitForPendingPhotos();
+    await phone.photoQueue.waitForPendingPhotos();
 
     expect(await dumpLog(phone)).toEqual(expectedLog);
   });

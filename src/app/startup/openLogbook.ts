@@ -38,10 +38,16 @@ export async function openLogbook(services: Services): Promise<Logbook> {
   ]);
   const database = await openDatabase(sqlDriver, databaseName);
   const fileStore = await openFileStore(database, fileSystem);
-  const stores = {database, fileStore, settingsStore, entitlementStore};
-  const [backupManager, photoQueue] = await Promise.all([
-    openBackupManager({...stores, services}),
-    openPhotoQueue(database, fileStore, services),
-  ]);
-  return {...stores, backupManager, photoQueue};
+  const photoQueue = await openPhotoQueue(database, fileStore, services);
+  const stores = {
+    database,
+    fileStore,
+    photoQueue,
+    settingsStore,
+    entitlementStore,
+  };
+  return {
+    ...stores,
+    backupManager: await openBackupManager({...stores, services}),
+  };
 }

@@ -1,4 +1,3 @@
-import {waitForPendingPhotos} from '@/entities/photo/model/photoQueue';
 import type {BackupContext, BackupTask} from './backupContext';
 import type {BackupManager} from './backupManager';
 import {buildCloudReset, updateBackupState} from './backupState';
@@ -70,8 +69,8 @@ export function runRestore(
   task: BackupTask,
   {openSource, waitForConfirmation}: RestoreSteps,
 ): Promise<Head> {
-  return runCommand(manager, async ({database}) => {
-    await waitForPendingPhotos();
+  return runCommand(manager, async ({database, photoQueue}) => {
+    await photoQueue.waitForPendingPhotos();
     const source = await openSource();
     try {
       const preview = await previewRestore(database, source);

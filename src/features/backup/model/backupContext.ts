@@ -1,3 +1,4 @@
+import type {PhotoQueue} from '@/entities/photo/model/photoQueue';
 import type {SettingsStore} from '@/entities/settings/model/settings';
 import type {EntitlementStore} from '@/entities/subscription/model/entitlement';
 import type {Database} from '@/shared/db/database';
@@ -8,6 +9,7 @@ import type {BackupCipher} from './format/backupCipher';
 export interface BackupContext {
   database: Database;
   fileStore: FileStore;
+  photoQueue: PhotoQueue;
   settingsStore: SettingsStore;
   entitlementStore: EntitlementStore;
   services: Pick<

@@ -1,5 +1,4 @@
 import {v4 as createUuid} from 'uuid';
-import {waitForPendingPhotos} from '@/entities/photo/model/photoQueue';
 import {getLondonDate} from '@/shared/lib/londonTime';
 import {type BackupTask, createSubtask} from '../backupContext';
 import {assertRevision, readLogCounts} from '../backupState';
@@ -39,7 +38,7 @@ export async function writeBackupFiles(
   } = task;
   const directory = task.fileStore.createTemporaryPath('backup');
   const workingPath = `${directory}/volume`;
-  await waitForPendingPhotos();
+  await task.photoQueue.waitForPendingPhotos();
   const counts = await readLogCounts(database);
 
   async function startVolume(): Promise<VolumeWriter> {
