@@ -9,35 +9,53 @@ import {
 import type {Leg, LegMode} from '@/entities/leg/model/leg';
 import {MINUTE_MS} from '@/shared/lib/duration';
 import {getLondonDate} from '@/shared/lib/londonTime';
-import {addDays} from '@/shared/lib/plainDate';
+import {addDays, addMonths, getMonthStart} from '@/shared/lib/plainDate';
 import type {Random} from './random';
 import {SAMPLE_LOCATIONS} from './sampleLocations';
 
 const PLATE_LETTERS = 'ABCDEFGHKLMNPRSVWY';
 const DIGITS = '0123456789';
 const MODELS = [
-  {make: 'Ford', model: 'Focus', fuel: 'Petrol'},
-  {make: 'Vauxhall', model: 'Corsa', fuel: 'Petrol'},
-  {make: 'Kia', model: 'Niro', fuel: 'Electric'},
-  {make: 'Ford', model: 'Transit', fuel: 'Diesel'},
+  {make: 'Ford', model: 'Focus', fuel: 'Petrol', vinPrefix: 'WF0NXXGCHN'},
+  {make: 'Vauxhall', model: 'Corsa', fuel: 'Petrol', vinPrefix: 'VXKUPHNKSS'},
+  {make: 'Kia', model: 'Soul', fuel: 'Electric', vinPrefix: 'KNAJX81EFF'},
+  {make: 'Ford', model: 'Transit', fuel: 'Diesel', vinPrefix: 'WF0YXXTTGY'},
+];
+const CHECK_WARNINGS: CheckWarning[] = [
+  'none',
+  'none',
+  'none',
+  'none',
+  'motDue',
+  'untaxed',
 ];
 const TRANSITIONS: TimedStatus[] = ['in_progress', 'collected', 'delivered'];
+
+export type CheckWarning = 'none' | 'motDue' | 'untaxed';
 
 interface SampleJobOptions {
   jobNumber: string;
   createdAt: number;
   /** 0 makes a draft, and 3 or more a delivered job. */
   transitionCount: number;
+  /** Random by default. */
+  checkWarning?: CheckWarning;
 }
 
 export function createSampleJob(
   random: Random,
-  {jobNumber, createdAt, transitionCount}: SampleJobOptions,
+  {
+    jobNumber,
+    createdAt,
+    transitionCount,
+    checkWarning = random.pickItem(CHECK_WARNINGS),
+  }: SampleJobOptions,
 ): Job {
   const year = random.nextInteger(2015, 2023);
   const reg = `${random.nextString(PLATE_LETTERS, 2)}${year - 2000}${random.nextString(PLATE_LETTERS, 3)}`;
+  const {vinPrefix, ...model} = random.pickItem(MODELS);
   const vehicle = {
-    ...random.pickItem(MODELS),
+    ...model,
     reg,
     year,
     colour: random.pickItem(['Blue', 'Grey', 'White', 'Black']),
@@ -61,13 +79,21 @@ export function createSampleJob(
       'Priya Patel',
     ]),
     tradePlate: '04172',
-    vin: `WF0XXXGCHX${random.nextString(PLATE_LETTERS, 2)}${random.nextString(DIGITS, 5)}`,
+    vin: `${vinPrefix}${random.nextString(PLATE_LETTERS, 2)}${random.nextString(DIGITS, 5)}`,
     vehicleCheck: {
       ...vehicle,
-      taxStatus: random.nextInteger(1, 5) === 1 ? 'untaxed' : 'taxed',
-      taxDue: null,
+      taxStatus: checkWarning === 'untaxed' ? 'untaxed' : 'taxed',
+      taxDue: addMonths(
+        getMonthStart(createdDate),
+        checkWarning === 'untaxed' ? -1 : random.nextInteger(3, 11),
+      ),
       motStatus: 'valid',
-      motExpiry: addDays(createdDate, random.nextInteger(1, 150)),
+      motExpiry: addDays(
+        createdDate,
+        checkWarning === 'motDue'
+          ? random.nextInteger(7, 28)
+          : random.nextInteger(60, 360),
+      ),
       checkedAt: createdAt,
     },
     pickup: getLocationAddress(pickup),

@@ -2,21 +2,30 @@ import type {Logbook} from '@/app/startup/openLogbook';
 import {serializeJob} from '@/entities/job/model/jobRow';
 import {buildPayslipInsert} from '@/entities/payslip/model/payslipRepository';
 import {buildDelete, buildInsert} from '@/shared/db/statements';
-import {HOUR_MS} from '@/shared/lib/duration';
 import type {Services} from '@/shared/services/services';
 import {createRandom} from './random';
-import {createSampleJob, createSampleLegs} from './sampleJob';
+import {
+  type CheckWarning,
+  createSampleJob,
+  createSampleLegs,
+} from './sampleJob';
 import {SAMPLE_LOCATIONS} from './sampleLocations';
 import {createSamplePayslips} from './samplePayslips';
 import {createSamplePhotos} from './samplePhotos';
+import {listWorkingTimestamps} from './sampleSchedule';
 
-/** Spreads 4,000 jobs over five years. */
-const DEFAULT_INTERVAL_MS = 11 * HOUR_MS;
+/** Newest job first, so that the first screen of Jobs always shows both kinds of warning. */
+const NEWEST_CHECK_WARNINGS: CheckWarning[] = [
+  'none',
+  'motDue',
+  'none',
+  'untaxed',
+];
 
 export interface SampleLogOptions {
   jobCount: number;
   seed?: number;
-  /** The time between consecutive jobs. The last job is created now. */
+  /** A fixed time between consecutive jobs, instead of working hours. The last job is created now. */
   intervalMs?: number;
   /** Drafts have no photos. */
   photosPerJob?: number;
@@ -35,19 +44,22 @@ export async function insertSampleLog(
   {
     jobCount,
     seed = 1,
-    intervalMs = DEFAULT_INTERVAL_MS,
+    intervalMs,
     photosPerJob = 0,
     hasPayslips = false,
   }: SampleLogOptions,
 ): Promise<void> {
   const random = createRandom(seed);
   const now = clock.now();
-  const jobs = Array.from({length: jobCount}, (_, jobIndex) => {
+  const timestamps = listWorkingTimestamps(createRandom(seed), now, jobCount);
+  const jobs = timestamps.map((timestamp, jobIndex) => {
     const newerJobCount = jobCount - 1 - jobIndex;
     return createSampleJob(random, {
       jobNumber: getSampleJobNumber(jobIndex),
-      createdAt: now - newerJobCount * intervalMs,
+      createdAt:
+        intervalMs === undefined ? timestamp : now - newerJobCount * intervalMs,
       transitionCount: newerJobCount,
+      checkWarning: NEWEST_CHECK_WARNINGS[newerJobCount],
     });
   });
   const legs = jobs
