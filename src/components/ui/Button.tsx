@@ -7,6 +7,9 @@ import {Spinner} from './Spinner';
 import {Text} from './Text';
 import type {ColorToken} from './theme/tokens';
 
+/** Above this, the buttons of an ActionBar would take half of a small screen. */
+const MAX_TEXT_SCALE = 1.6;
+
 const VARIANTS = {
   primary: {className: 'min-h-[52px] bg-primary px-4', color: 'on-primary'},
   success: {className: 'min-h-[52px] bg-success-solid px-4', color: 'on-solid'},
@@ -41,12 +44,13 @@ export function Button({
   onPress,
 }: ButtonProps): ReactElement {
   const {className: variantClassName, color} = VARIANTS[variant];
+  const isLink = variant === 'link' || variant === 'dangerLink';
   return (
     <Pressable
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled}
-      className={`flex-row items-center justify-center gap-2 rounded-xl py-2 ${variantClassName} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-xl py-2 ${variantClassName} ${className}`}
       onPress={onPress}>
       {isBusy && (
         <View aria-hidden>
@@ -54,7 +58,11 @@ export function Button({
         </View>
       )}
       {!isBusy && icon && <Icon as={icon} color={color} size={20} />}
-      <Text variant="value" color={color} className="shrink text-center">
+      <Text
+        variant={isLink ? 'item' : 'value'}
+        color={color}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        className={icon ? 'shrink' : 'shrink text-center'}>
         {label}
       </Text>
     </Pressable>

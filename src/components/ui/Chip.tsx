@@ -30,12 +30,13 @@ export function Chip({
       className="max-w-full py-1"
       onPress={onPress}>
       <View
-        className={`min-h-10 min-w-12 flex-row items-center justify-center gap-1.5 rounded-full px-4 py-1 ${isSelected ? 'bg-primary' : 'bg-neutral-tint'}`}>
+        className={`min-h-10 min-w-12 flex-row items-center justify-center gap-1.5 rounded-3xl px-4 py-1 ${isSelected ? 'bg-primary' : 'bg-neutral-tint'}`}>
         {icon && <Icon as={icon} color={color} size={17} />}
         <Text
           variant="label"
           color={color}
-          numberOfLines={1}
+          // A suggestion may be a long name. An option must be readable in full.
+          numberOfLines={role === 'button' ? 1 : undefined}
           className="shrink">
           {label}
         </Text>

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {Icon} from '@/components/ui/Icon';
 import {Pressable} from '@/components/ui/Pressable';
 import {Text} from '@/components/ui/Text';
-import {SHADOWS} from '@/components/ui/theme/tokens';
+import {MAX_PINNED_TEXT_SCALE, SHADOWS} from '@/components/ui/theme/tokens';
 import type {LabeledAction} from './labeledAction';
 
 export function FloatingButton({label, onPress}: LabeledAction): ReactElement {
@@ -13,7 +13,10 @@ export function FloatingButton({label, onPress}: LabeledAction): ReactElement {
       style={SHADOWS.floating}
       onPress={onPress}>
       <Icon as={Plus} color="on-primary" />
-      <Text variant="value" color="on-primary" maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="value"
+        color="on-primary"
+        maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}>
         {label}
       </Text>
     </Pressable>

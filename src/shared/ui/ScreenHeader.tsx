@@ -52,7 +52,9 @@ export function ScreenHeader({
           variant="title"
           color="on-header"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          adjustsFontSizeToFit
+          minimumFontScale={0.75}
+          maxFontSizeMultiplier={1.2}
           className={dismissButton ? 'flex-1 px-1' : 'shrink-0 grow px-3'}>
           {title}
         </Text>

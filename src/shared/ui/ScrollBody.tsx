@@ -5,6 +5,7 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {ActionBar} from './ActionBar';
 
 /** Keeps a focused field's error message or first suggestion visible above the footer. */
 const FOCUSED_FIELD_MARGIN = 88;
@@ -32,17 +33,12 @@ export function ScrollBody({footer, children}: ScrollBodyProps): ReactElement {
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView offset={{opened: insets.bottom}}>
-          <View
-            className="border-t border-divider bg-surface"
-            style={{paddingBottom: insets.bottom}}>
-            <View
-              className="flex-row flex-wrap gap-2.5 px-4 py-3"
-              onLayout={event =>
-                setFooterHeight(event.nativeEvent.layout.height)
-              }>
-              {footer}
-            </View>
-          </View>
+          <ActionBar
+            onLayout={event =>
+              setFooterHeight(event.nativeEvent.layout.height)
+            }>
+            {footer}
+          </ActionBar>
         </KeyboardStickyView>
       ) : null}
     </>

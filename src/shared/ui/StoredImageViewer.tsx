@@ -52,7 +52,7 @@ export function StoredImageViewer({
             variant="title"
             color="on-overlay"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={1.2}
             className="flex-1 px-1">
             {image?.title}
           </Text>

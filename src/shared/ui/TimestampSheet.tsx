@@ -35,7 +35,17 @@ export function TimestampSheet({
   });
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet
+      title={title}
+      footer={
+        <Button
+          label="Save time"
+          className="grow"
+          isBusy={save.isPending}
+          onPress={save.mutate}
+        />
+      }
+      onClose={onClose}>
       <FieldRow>
         <DateTimeField
           mode="date"
@@ -56,7 +66,6 @@ export function TimestampSheet({
           message={describeFailure(save.error, 'The time was not changed.')}
         />
       )}
-      <Button label="Save time" isBusy={save.isPending} onPress={save.mutate} />
     </Sheet>
   );
 }

@@ -1,22 +1,47 @@
-import {type ReactElement, useEffect} from 'react';
+import {type ReactElement, type ReactNode, useEffect} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import Animated, {FadeInUp} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon} from '@/components/ui/Icon';
 import {Pressable} from '@/components/ui/Pressable';
 import {Text} from '@/components/ui/Text';
-import {SHADOWS} from '@/components/ui/theme/tokens';
+import {MAX_PINNED_TEXT_SCALE, SHADOWS} from '@/components/ui/theme/tokens';
 import {SECOND_MS} from '@/shared/lib/duration';
 import {HEADER_HEIGHT} from './ScreenHeader';
 import {hideToast, type Toast, useToastStore} from './toast';
 import {TONE_ICONS} from './toneIcons';
 
+const DEFAULT_TONE = 'success';
+
 function getDurationMs({action, tone}: Toast): number {
   return (action || tone === 'danger' ? 7 : 3) * SECOND_MS;
 }
 
-/** Shows the current toast below the header, so that the header's buttons stay usable. */
-export function ToastHost(): ReactElement | null {
+/** Renders the current toast above `children`. */
+export function ToastHost({children}: {children: ReactNode}): ReactElement {
+  return (
+    <>
+      <View
+        className="flex-1"
+        onStartShouldSetResponderCapture={handleTouchStart}>
+        {children}
+      </View>
+      <CurrentToast />
+    </>
+  );
+}
+
+/** Hides a success toast, so that it never covers the next task. Returns false to let the touch through. */
+function handleTouchStart(): boolean {
+  const {toast} = useToastStore.getState();
+  if (toast && (toast.tone ?? DEFAULT_TONE) === 'success') {
+    hideToast();
+  }
+  return false;
+}
+
+/** Sits below the header, so that the header's buttons stay usable. */
+function CurrentToast(): ReactElement | null {
   const toast = useToastStore(state => state.toast);
   const insets = useSafeAreaInsets();
 
@@ -32,7 +57,7 @@ export function ToastHost(): ReactElement | null {
   if (!toast) {
     return null;
   }
-  const {message, tone = 'success', action} = toast;
+  const {message, tone = DEFAULT_TONE, action} = toast;
 
   return (
     <Animated.View
@@ -47,7 +72,11 @@ export function ToastHost(): ReactElement | null {
           className="min-h-14 flex-1 flex-row items-center gap-3 px-4 py-3"
           onPress={hideToast}>
           <Icon as={TONE_ICONS[tone]} color="on-overlay" />
-          <Text variant="item" color="on-overlay" className="flex-1">
+          <Text
+            variant="item"
+            maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}
+            color="on-overlay"
+            className="flex-1">
             {message}
           </Text>
         </Pressable>
@@ -60,6 +89,7 @@ export function ToastHost(): ReactElement | null {
             }}>
             <Text
               variant="heading"
+              maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}
               color={tone === 'danger' ? 'on-solid' : 'overlay-accent'}>
               {action.label}
             </Text>

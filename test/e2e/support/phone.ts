@@ -1,4 +1,5 @@
 import {expect, type Locator, type Page} from '@playwright/test';
+import type {Settings} from '@/entities/settings/model/settings';
 import {CONDITIONS_STORAGE_KEY} from '../../../dev/browser/storedConditions';
 import type {Conditions} from '../../../dev/fakes/conditions';
 import type {SampleLogOptions} from '../../../dev/sampleData/sampleLog';
@@ -54,6 +55,13 @@ export class Phone {
       changes => platebookDev.setConditions(changes),
       conditions,
     );
+  }
+
+  setTextSize(textSize: Settings['textSize']) {
+    return this.page.evaluate(async size => {
+      const {settingsStore} = await platebookDev.runtime.getLogbook();
+      await settingsStore.updateState({textSize: size});
+    }, textSize);
   }
 
   getButton(name: string | RegExp, container = this.app) {
@@ -121,7 +129,6 @@ export class Phone {
       ...valuesByLabel,
     };
     await this.submitForm(values);
-    await this.tapButton(`${values['Job number']} saved`);
     await this.openJob(values['Job number']);
   }
 

@@ -34,17 +34,12 @@ const SETTLE_TIME_MS = 500;
  * Checks the current screen with axe and for clipped content, in each variant.
  * With SCREENSHOT_DIRECTORY set, also saves `<screenName>-<variant>.png` there.
  */
-export async function expectAccessibleScreen(
-  {page}: Phone,
-  screenName: string,
-) {
+export async function expectAccessibleScreen(phone: Phone, screenName: string) {
+  const {page} = phone;
   for (const {name, width, height, colorScheme, textSize} of VARIANTS) {
     await page.setViewportSize({width, height});
     await page.emulateMedia({colorScheme});
-    await page.evaluate(async size => {
-      const {settingsStore} = await platebookDev.runtime.getLogbook();
-      await settingsStore.updateState({textSize: size});
-    }, textSize);
+    await phone.setTextSize(textSize);
     await page.waitForTimeout(SETTLE_TIME_MS);
 
     if (process.env.SCREENSHOT_DIRECTORY) {

@@ -71,6 +71,9 @@ export const TYPE_SCALE = {
 
 export type TextVariant = keyof typeof TYPE_SCALE;
 
+/** Limits text that stays on screen while the content scrolls, which would otherwise crowd it out. */
+export const MAX_PINNED_TEXT_SCALE = 1.4;
+
 export const PLATE_FONT_FAMILY = 'BarlowSemiCondensed-SemiBold';
 
 /** The meaning that a badge or notice conveys. */

@@ -5,13 +5,15 @@ import {type ColorToken, type TextVariant, TYPE_SCALE} from './tokens';
 export function useTextStyle(
   variant: TextVariant,
   color: ColorToken,
+  maxScale = Infinity,
 ): TextStyle {
   const {palette, textScale} = useTheme();
+  const scale = Math.min(textScale, maxScale);
   const {fontSize, lineHeight, fontWeight} = TYPE_SCALE[variant];
   return {
     color: palette[color],
-    fontSize: fontSize * textScale,
-    lineHeight: lineHeight * textScale,
+    fontSize: fontSize * scale,
+    lineHeight: lineHeight * scale,
     fontWeight,
   };
 }

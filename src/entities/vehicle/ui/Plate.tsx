@@ -20,9 +20,14 @@ export function Plate({vehicle, size = 'medium'}: PlateProps): ReactElement {
   const height = HEIGHTS[size] * textScale;
 
   return (
-    <View accessible role="img" aria-label={text}>
+    <View
+      accessible
+      role="img"
+      aria-label={text}
+      className="max-w-full"
+      style={{width: (height * viewBox.width) / viewBox.height}}>
       <Svg
-        width={(height * viewBox.width) / viewBox.height}
+        width="100%"
         height={height}
         viewBox={`0 0 ${viewBox.width} ${viewBox.height}`}>
         <Rect

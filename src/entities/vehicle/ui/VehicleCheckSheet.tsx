@@ -22,7 +22,26 @@ export function VehicleCheckSheet({
   const reg = request.variables;
 
   return (
-    <Sheet title="Vehicle Check" onClose={request.reset}>
+    <Sheet
+      title="Vehicle Check"
+      footer={
+        <>
+          <Button
+            label={request.isSuccess ? 'Done' : 'Not now'}
+            variant={request.isSuccess ? 'primary' : 'tinted'}
+            className="grow"
+            onPress={request.reset}
+          />
+          {request.isError && (
+            <Button
+              label="Retry"
+              className="grow"
+              onPress={() => startCheck(reg)}
+            />
+          )}
+        </>
+      }
+      onClose={request.reset}>
       <View className="items-start">
         <Plate vehicle={{reg, vin: ''}} size="large" />
       </View>
@@ -34,16 +53,8 @@ export function VehicleCheckSheet({
       )}
       {request.isSuccess && <CheckResult check={request.data} />}
       {request.isError && (
-        <>
-          <Notice tone="warning" {...describeCheckFailure(request.error)} />
-          <Button label="Retry" onPress={() => startCheck(reg)} />
-        </>
+        <Notice tone="warning" {...describeCheckFailure(request.error)} />
       )}
-      <Button
-        label={request.isSuccess ? 'Done' : 'Not now'}
-        variant={request.isSuccess ? 'primary' : 'tinted'}
-        onPress={request.reset}
-      />
     </Sheet>
   );
 }

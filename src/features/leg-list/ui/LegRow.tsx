@@ -41,7 +41,7 @@ export function LegRow({leg, onPress}: LegRowProps): ReactElement {
         ],
         ' · ',
       )}
-      trailing={
+      value={
         <View className="flex-row items-center gap-1.5">
           {leg.receiptPath !== null && (
             <View role="img" aria-label="Has a receipt">

@@ -30,7 +30,10 @@ export function ReorderLegsSheet({
   }, 'The order was not changed.');
 
   return (
-    <Sheet title="Reorder legs" onClose={onClose}>
+    <Sheet
+      title="Reorder Legs"
+      footer={<Button label="Done" className="grow" onPress={onClose} />}
+      onClose={onClose}>
       {legs.map((leg, index) => {
         const route = describeLegRoute(leg);
         return (
@@ -38,7 +41,7 @@ export function ReorderLegsSheet({
             key={leg.id}
             icon={LEG_MODE_ICONS[leg.mode]}
             title={route}
-            trailing={
+            value={
               <View className="flex-row">
                 <IconButton
                   icon={ArrowUp}
@@ -57,7 +60,6 @@ export function ReorderLegsSheet({
           />
         );
       })}
-      <Button label="Done" onPress={onClose} />
     </Sheet>
   );
 }

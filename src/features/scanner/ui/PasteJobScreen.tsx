@@ -20,7 +20,7 @@ export function PasteJobScreen(): ReactElement {
   const isEmpty = job.tapped.length + job.untapped.length === 0;
 
   return (
-    <Screen title="Paste a job" dismissButton="close">
+    <Screen title="Paste a Job" dismissButton="close">
       <ScrollBody
         footer={
           <AcceptButtons

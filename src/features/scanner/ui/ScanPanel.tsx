@@ -1,10 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Spinner} from '@/components/ui/Spinner';
 import {Text} from '@/components/ui/Text';
+import {MAX_PINNED_TEXT_SCALE} from '@/components/ui/theme/tokens';
 import {useScaledSize} from '@/components/ui/theme/useScaledSize';
 import type {ScanMode} from '@/entities/reading/model/readScan';
+import {ActionBar} from '@/shared/ui/ActionBar';
 import {LiveRegion} from '@/shared/ui/LiveRegion';
 import {Notice} from '@/shared/ui/Notice';
 import type {Scanner} from '../model/useScanner';
@@ -35,21 +36,19 @@ export function ScanPanel({
   footer,
   children,
 }: ScanPanelProps): ReactElement {
-  const insets = useSafeAreaInsets();
   const height = useScaledSize(bodyHeight);
   const status = title ? {title, isBusy: false} : describeStatus(scanner);
 
   return (
-    <View
-      className="max-h-[58%] rounded-t-3xl bg-surface pt-1"
-      style={{paddingBottom: insets.bottom}}>
+    <View className="max-h-[58%] rounded-t-3xl bg-surface pt-1">
       <View className="min-h-12 flex-row items-center gap-2 px-4">
         <LiveRegion message={status.title} className="flex-1">
           <Text
             role="heading"
             variant="heading"
             numberOfLines={1}
-            adjustsFontSizeToFit>
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}>
             {status.title}
           </Text>
         </LiveRegion>
@@ -69,9 +68,7 @@ export function ScanPanel({
         )}
         {children}
       </ScrollView>
-      <View className="flex-row gap-2.5 border-t border-divider px-4 py-3">
-        {footer}
-      </View>
+      <ActionBar>{footer}</ActionBar>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Image, ScrollView, StyleSheet, View} from 'react-native';
+import {Image, StyleSheet, View} from 'react-native';
 import type {ScanMode} from '@/entities/reading/model/readScan';
 import {useServices} from '@/shared/services/services';
 import {OverlayChip} from '@/shared/ui/camera/OverlayChip';
@@ -32,13 +32,10 @@ export function Viewfinder({
   return (
     <View className="-mb-6 flex-1">
       {modes.length > 1 && (
-        <ScrollView
-          horizontal
+        <View
           role="radiogroup"
           aria-label="Scan mode"
-          showsHorizontalScrollIndicator={false}
-          className="shrink-0 grow-0"
-          contentContainerClassName="grow justify-center gap-2 px-3 pb-1">
+          className="flex-row flex-wrap justify-center gap-x-1.5 pb-1">
           {modes.map(mode => (
             <OverlayChip
               key={mode}
@@ -47,7 +44,7 @@ export function Viewfinder({
               onPress={() => scanner.selectMode(mode)}
             />
           ))}
-        </ScrollView>
+        </View>
       )}
       <View className="flex-1 overflow-hidden">
         {children}
