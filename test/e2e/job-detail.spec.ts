@@ -54,3 +54,29 @@ test('Delete removes the job after a confirmation', async ({phone}) => {
 
   await expect(phone.getText('No jobs yet')).toBeVisible();
 });
+
+test('a confirmation toast does not cover the next screen', async ({phone}) => {
+  await phone.tapButton('Start');
+  await expect(phone.getButton('Undo')).toBeVisible();
+
+  await phone.tapButton('Add leg');
+  await phone.expectScreen('New Travel Leg');
+
+  // Not a retrying assertion, which would pass once the toast times out.
+  expect(await phone.getButton('Undo').count()).toBe(0);
+});
+
+test('the authorisation code is visible without scrolling', async ({phone}) => {
+  await expect(phone.getText('7K42Q')).toBeInViewport();
+});
+
+for (const [buttonName, fieldLabel] of [
+  ['Add fee', 'Fee'],
+  ['Add drop-off address', 'Drop-off address'],
+] as const) {
+  test(`${buttonName} opens the form on that field`, async ({phone}) => {
+    await phone.tapButton(buttonName);
+
+    await expect(phone.getField(fieldLabel)).toBeFocused();
+  });
+}

@@ -3,9 +3,11 @@ import type {ReactElement} from 'react';
 import {IconButton} from '@/components/ui/IconButton';
 import {useJob} from '@/entities/job/model/useJob';
 import {JobDetailsCard} from '@/entities/job/ui/JobDetailsCard';
+import {JobInstructionsCard} from '@/entities/job/ui/JobInstructionsCard';
 import {JobPayCard} from '@/entities/job/ui/JobPayCard';
 import {JobRouteCard} from '@/entities/job/ui/JobRouteCard';
 import {HandoverSection} from '@/features/handover/ui/HandoverSection';
+import type {FocusableField} from '@/features/job-form/ui/JobFormBody';
 import {NextStatusButton} from '@/features/job-status/ui/NextStatusButton';
 import {LegsSection} from '@/features/leg-list/ui/LegsSection';
 import {ExportJobButton} from '@/features/pdf-export/ui/ExportJobButton';
@@ -32,8 +34,8 @@ export function JobDetailScreen({
     );
   }
 
-  const openEditor = (): void =>
-    navigation.navigate('JobForm', {source: {type: 'edit', job}});
+  const openEditor = (focusedField?: FocusableField): void =>
+    navigation.navigate('JobForm', {source: {type: 'edit', job}, focusedField});
 
   return (
     <Screen
@@ -58,11 +60,20 @@ export function JobDetailScreen({
           </>
         }>
         <JobVehicleCard job={job} />
-        <JobRouteCard job={job} onAddAddress={openEditor} />
+        <JobRouteCard
+          job={job}
+          onAddAddress={stop => openEditor(`${stop}.text`)}
+        />
+        <JobInstructionsCard job={job} />
         <PhotosSection job={job} />
         <HandoverSection jobId={job.id} />
         <LegsSection jobId={job.id} />
-        <JobPayCard job={job} />
+        <JobPayCard
+          job={job}
+          onAddFee={() =>
+            openEditor(job.status === 'cancelled' ? 'cancellationFee' : 'fee')
+          }
+        />
         <JobDetailsCard job={job} />
       </ScrollBody>
     </Screen>

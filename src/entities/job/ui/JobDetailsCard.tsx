@@ -1,6 +1,4 @@
 import type {ReactElement} from 'react';
-import {Divider} from '@/components/ui/Divider';
-import {Text} from '@/components/ui/Text';
 import {useSetting} from '@/entities/settings/model/settings';
 import {formatDateTime} from '@/shared/lib/londonTime';
 import {formatDate} from '@/shared/lib/plainDate';
@@ -13,7 +11,6 @@ export function JobDetailsCard({job}: {job: Job}): ReactElement {
   return (
     <Section title="Details">
       <ValueRow label="Job number" value={job.jobNumber} />
-      <ValueRow label="Authorisation code" value={job.authCode} />
       <ValueRow label="VIN" value={job.vin} />
       <ValueRow label="Coordinator" value={job.coordinatorName} />
       <ValueRow label="Trade plate" value={job.tradePlate} />
@@ -26,12 +23,6 @@ export function JobDetailsCard({job}: {job: Job}): ReactElement {
         value={job.scheduledDate ? formatDate(job.scheduledDate) : ''}
       />
       <ValueRow label="Logged" value={formatDateTime(job.createdAt)} />
-      {job.notes !== '' && (
-        <>
-          <Divider />
-          <Text selectable>{job.notes}</Text>
-        </>
-      )}
     </Section>
   );
 }

@@ -1,4 +1,6 @@
+import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
+import {Button} from '@/components/ui/Button';
 import {Text} from '@/components/ui/Text';
 import {formatOptionalPence} from '@/shared/lib/money';
 import {Section} from '@/shared/ui/Section';
@@ -6,18 +8,23 @@ import {ValueRow} from '@/shared/ui/ValueRow';
 import type {Job} from '../model/job';
 import {getEarnedPence} from '../model/jobPay';
 
-/** Renders nothing for a job without pay details. */
-export function JobPayCard({job}: {job: Job}): ReactElement | null {
+interface JobPayCardProps {
+  job: Job;
+  onAddFee(): void;
+}
+
+export function JobPayCard({job, onAddFee}: JobPayCardProps): ReactElement {
   const earnedPence = getEarnedPence(job);
-  if (earnedPence === null && job.clientName === '') {
-    return null;
-  }
+  const hasFee = earnedPence !== null;
 
   return (
     <Section
       title="Pay"
+      hint={hasFee ? undefined : 'To check against your payslip'}
       accessory={
-        <Text variant="heading">{formatOptionalPence(earnedPence)}</Text>
+        job.waitingFeePence !== null && (
+          <Text variant="heading">{formatOptionalPence(earnedPence)}</Text>
+        )
       }>
       <ValueRow label="Client" value={job.clientName} />
       {job.status === 'cancelled' ? (
@@ -32,6 +39,14 @@ export function JobPayCard({job}: {job: Job}): ReactElement | null {
         label="Waiting time"
         value={formatOptionalPence(job.waitingFeePence)}
       />
+      {!hasFee && (
+        <Button
+          variant="tinted"
+          icon={Plus}
+          label="Add fee"
+          onPress={onAddFee}
+        />
+      )}
     </Section>
   );
 }

@@ -15,7 +15,7 @@ const STOP_ICONS = {pickup: CircleDot, dropoff: MapPin};
 
 interface JobRouteCardProps {
   job: Job;
-  onAddAddress(): void;
+  onAddAddress(stop: Stop): void;
 }
 
 export function JobRouteCard({
@@ -23,7 +23,7 @@ export function JobRouteCard({
   onAddAddress,
 }: JobRouteCardProps): ReactElement {
   return (
-    <Card role="group" aria-label="Addresses" className="gap-2 py-2 pr-2">
+    <Card role="group" aria-label="Addresses" className="gap-2 py-2">
       <StopRow stop="pickup" address={job.pickup} onAddAddress={onAddAddress} />
       <Divider />
       <StopRow
@@ -38,7 +38,7 @@ export function JobRouteCard({
 interface StopRowProps {
   stop: Stop;
   address: Address | null;
-  onAddAddress(): void;
+  onAddAddress(stop: Stop): void;
 }
 
 function StopRow({stop, address, onAddAddress}: StopRowProps): ReactElement {
@@ -49,7 +49,7 @@ function StopRow({stop, address, onAddAddress}: StopRowProps): ReactElement {
       <ListRow
         icon={STOP_ICONS[stop]}
         title={`Add ${stopName} address`}
-        onPress={onAddAddress}
+        onPress={() => onAddAddress(stop)}
       />
     );
   }
@@ -64,6 +64,7 @@ function StopRow({stop, address, onAddAddress}: StopRowProps): ReactElement {
         <IconButton
           icon={Navigation}
           label={`Directions to ${stopName}`}
+          className="-mr-3"
           onPress={() => directions.run(address)}
         />
       }

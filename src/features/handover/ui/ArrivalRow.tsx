@@ -79,7 +79,7 @@ export function ArrivalRow({evidence, stop}: RecordProps): ReactElement {
       )}
       {sheet.isOpen && editedTime && (
         <TimestampSheet
-          title="Arrival time"
+          title="Time Arrived"
           timestamp={editedTime.at}
           onSave={async timestamp =>
             saveArrival(

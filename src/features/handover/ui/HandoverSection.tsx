@@ -1,13 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Button} from '@/components/ui/Button';
-import {Icon} from '@/components/ui/Icon';
-import {Text} from '@/components/ui/Text';
 import {
   describeDistanceDriven,
   describeWaitingTime,
@@ -22,7 +19,7 @@ import {useEvidence} from '@/entities/handover/model/useEvidence';
 import {type Stop, STOP_LABELS} from '@/entities/job/model/job';
 import {useSetting} from '@/entities/settings/model/settings';
 import {formatCount, joinNonEmpty} from '@/shared/lib/text';
-import {ListRow} from '@/shared/ui/ListRow';
+import {NavigationRow} from '@/shared/ui/NavigationRow';
 import {QueryView} from '@/shared/ui/QueryView';
 import {Section} from '@/shared/ui/Section';
 import {ValueRow} from '@/shared/ui/ValueRow';
@@ -47,10 +44,11 @@ function HandoverCard({evidence}: {evidence: Evidence}): ReactElement {
   }
 
   return (
-    <Section title="Handover">
-      {recordedStops.length === 0 && (
-        <Text color="muted">Optional proof of the vehicle’s condition.</Text>
-      )}
+    <Section
+      title="Handover"
+      hint={
+        recordedStops.length === 0 ? 'Optional proof of condition' : undefined
+      }>
       {recordedStops.map(stop => (
         <RecordRow
           key={stop}
@@ -61,13 +59,15 @@ function HandoverCard({evidence}: {evidence: Evidence}): ReactElement {
       ))}
       <ValueRow {...describeDistanceDriven(evidence.handover, unit)} />
       {otherStops.length > 0 && (
-        <View className="-my-2 flex-row flex-wrap justify-between gap-x-4">
+        <View className="flex-row flex-wrap gap-2">
           {otherStops.map(stop => (
             <Button
               key={stop}
-              variant="link"
+              variant="tinted"
               icon={Plus}
-              label={`Record ${STOP_LABELS[stop].toLowerCase()}`}
+              label={STOP_LABELS[stop]}
+              accessibilityLabel={`Record ${STOP_LABELS[stop].toLowerCase()}`}
+              className="grow"
               onPress={() => openRecord(stop)}
             />
           ))}
@@ -86,7 +86,7 @@ function RecordRow({
   const waitingTime = describeWaitingTime(evidence, stop);
 
   return (
-    <ListRow
+    <NavigationRow
       icon={signOff?.type === 'signed' ? ClipboardCheck : ClipboardList}
       title={`${STOP_LABELS[stop]} record`}
       subtitle={joinNonEmpty(
@@ -98,7 +98,6 @@ function RecordRow({
         ],
         ' · ',
       )}
-      trailing={<Icon as={ChevronRight} color="muted" />}
       onPress={onPress}
     />
   );

@@ -39,7 +39,7 @@ export function ReadingsCard({
         <TextField
           form={form}
           name="chargePercent"
-          label="Charge (%)"
+          label="Battery charge (%)"
           keyboard="integer"
         />
       </FieldRow>

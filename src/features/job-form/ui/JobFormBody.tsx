@@ -1,6 +1,7 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {View} from 'react-native';
 import {Button} from '@/components/ui/Button';
+import type {Stop} from '@/entities/job/model/job';
 import {DiscardGuard} from '@/shared/ui/form/DiscardGuard';
 import {ScrollBody} from '@/shared/ui/ScrollBody';
 import {
@@ -18,13 +19,18 @@ import {ScanJobSheetButton} from './ScanButtons';
 import {SpeakJobButton} from './SpeakJobButton';
 import {VehicleSection} from './VehicleSection';
 
+/** A field that Job Detail can open the form on. */
+export type FocusableField = `${Stop}.text` | 'fee' | 'cancellationFee';
+
 interface JobFormBodyProps {
   source: JobFormSource;
+  focusedField: FocusableField | undefined;
   recentValues: RecentValues;
 }
 
 export function JobFormBody({
   source,
+  focusedField,
   recentValues,
 }: JobFormBodyProps): ReactElement {
   const [initialSnapshot] = useState(() =>
@@ -32,6 +38,12 @@ export function JobFormBody({
   );
   const {editor, save, discard} = useJobEditor(initialSnapshot);
   const {form} = editor;
+
+  useEffect(() => {
+    if (focusedField) {
+      form.setFocus(focusedField);
+    }
+  }, [form, focusedField]);
 
   return (
     <ScrollBody
@@ -56,7 +68,11 @@ export function JobFormBody({
         coordinatorNames={recentValues.coordinatorNames}
       />
       <VehicleSection form={form} />
-      <PaySection form={form} clientNames={recentValues.clientNames} />
+      <PaySection
+        form={form}
+        focusedField={focusedField}
+        clientNames={recentValues.clientNames}
+      />
       <DiscardGuard
         editor={editor}
         isInitiallyDirty={source.type === 'unsaved'}

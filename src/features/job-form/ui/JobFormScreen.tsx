@@ -8,7 +8,7 @@ import {JobFormBody} from './JobFormBody';
 import {PasteJobButton} from './ScanButtons';
 
 export function JobFormScreen({route}: ScreenProps<'JobForm'>): ReactElement {
-  const {source = {type: 'new'}} = route.params;
+  const {source = {type: 'new'}, focusedField} = route.params;
   const recentValuesQuery = useDatabaseQuery(
     ['recentValues'],
     loadRecentValues,
@@ -24,7 +24,11 @@ export function JobFormScreen({route}: ScreenProps<'JobForm'>): ReactElement {
       headerActions={<PasteJobButton />}>
       <QueryView query={recentValuesQuery}>
         {recentValues => (
-          <JobFormBody source={source} recentValues={recentValues} />
+          <JobFormBody
+            source={source}
+            focusedField={focusedField}
+            recentValues={recentValues}
+          />
         )}
       </QueryView>
     </Screen>

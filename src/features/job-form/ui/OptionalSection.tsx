@@ -1,5 +1,11 @@
+import Plus from 'lucide-react-native/icons/plus';
 import {type ReactElement, type ReactNode, useState} from 'react';
-import {type FieldPathByValue, useFormState, useWatch} from 'react-hook-form';
+import {
+  type FieldPath,
+  type FieldPathByValue,
+  useFormState,
+  useWatch,
+} from 'react-hook-form';
 import {Button} from '@/components/ui/Button';
 import {Text} from '@/components/ui/Text';
 import {Section} from '@/shared/ui/Section';
@@ -9,6 +15,8 @@ interface OptionalSectionProps {
   form: JobForm;
   /** The fields in `children`. An error in any of them expands the section. */
   fieldNames: FieldPathByValue<JobFormValues, string>[];
+  /** The section starts expanded if this is one of `fieldNames`. */
+  focusedField?: FieldPath<JobFormValues>;
   title: string;
   /** Shown while the section is collapsed and `summarize` returns an empty string. */
   placeholder: string;
@@ -20,12 +28,15 @@ interface OptionalSectionProps {
 export function OptionalSection({
   form,
   fieldNames,
+  focusedField,
   title,
   placeholder,
   summarize,
   children,
 }: OptionalSectionProps): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(
+    fieldNames.some(name => name === focusedField),
+  );
   const summary = useWatch({control: form.control, compute: summarize});
   const formState = useFormState({control: form.control, name: fieldNames});
   const hasError = fieldNames.some(
@@ -46,6 +57,7 @@ export function OptionalSection({
       accessory={
         <Button
           variant="link"
+          icon={summary === '' ? Plus : undefined}
           label={buttonLabel}
           accessibilityLabel={`${buttonLabel} ${title.toLowerCase()}`}
           onPress={() => setIsExpanded(true)}

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import type {FieldPath} from 'react-hook-form';
 import {joinNonEmpty} from '@/shared/lib/text';
 import {FieldRow} from '@/shared/ui/form/FieldRow';
 import {MoneyField} from '@/shared/ui/form/MoneyField';
@@ -9,14 +10,20 @@ import {RecentNameChips} from './RecentNameChips';
 
 interface PaySectionProps {
   form: JobForm;
+  focusedField: FieldPath<JobFormValues> | undefined;
   clientNames: readonly string[];
 }
 
-export function PaySection({form, clientNames}: PaySectionProps): ReactElement {
+export function PaySection({
+  form,
+  focusedField,
+  clientNames,
+}: PaySectionProps): ReactElement {
   return (
     <OptionalSection
       form={form}
       fieldNames={['clientName', 'fee', 'waitingFee', 'cancellationFee']}
+      focusedField={focusedField}
       title="Pay"
       placeholder="Client, fee and extras, to check against your payslip"
       summarize={summarizePay}>

@@ -27,7 +27,7 @@ export function SpeakJobButton({
 
   return (
     <SpeakButton
-      title="Speak a job"
+      title="Speak a Job"
       example="job 44719, reg alpha bravo one two charlie delta echo, from LS1 4AP to M17 1AB"
       mainFields={['jobNumber', 'reg', 'pickupPostcode', 'dropoffPostcode']}
       readTranscript={readTranscript}

@@ -46,8 +46,8 @@ export function NextStatusButton({job}: {job: Job}): ReactElement | null {
   return (
     <Button
       {...buttonProps}
-      className="grow"
       isDisabled={transition.isRunning}
+      className="grow-[100]"
       onPress={() => transition.run(status)}
     />
   );

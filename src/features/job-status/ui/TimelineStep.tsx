@@ -76,7 +76,7 @@ export function TimelineStep({
       </Pressable>
       {sheet.isOpen && (
         <TimestampSheet
-          title={`${label} time`}
+          title={`Time ${label}`}
           timestamp={time.at}
           onSave={saveCorrection}
           onClose={sheet.close}

@@ -30,12 +30,8 @@ export function LegsSection({jobId}: {jobId: string}): ReactElement {
       {legs => (
         <Section
           title="Travel Legs"
+          hint={legs.length === 0 ? 'Getting there and home' : undefined}
           accessory={legs.length > 0 && <LegTotalsText legs={legs} />}>
-          {legs.length === 0 && (
-            <Text color="muted">
-              Record how you got there and home, and what it cost.
-            </Text>
-          )}
           {legs.map(leg => (
             <LegRow
               key={leg.id}
@@ -43,18 +39,20 @@ export function LegsSection({jobId}: {jobId: string}): ReactElement {
               onPress={() => navigation.navigate('LegEditor', {jobId, leg})}
             />
           ))}
-          <View className="-my-2 flex-row flex-wrap justify-between gap-x-4">
+          <View className="flex-row flex-wrap gap-2">
             <Button
-              variant="link"
+              variant="tinted"
               icon={Plus}
               label="Add leg"
+              className="grow"
               onPress={() => navigation.navigate('LegEditor', {jobId})}
             />
             {legs.length > 1 && (
               <Button
-                variant="link"
+                variant="tinted"
                 icon={ArrowUpDown}
                 label="Reorder"
+                className="grow"
                 onPress={reorderSheet.open}
               />
             )}

@@ -6,7 +6,7 @@ import {useReportExport} from '@/entities/report/model/useReportExport';
 import {ReportExportSheet} from '@/entities/report/ui/ReportExportSheet';
 import {buildJobReport} from '../model/jobReport';
 
-const MAIN_BUTTON = {label: 'Export PDF', className: 'grow'};
+const MAIN_BUTTON = {label: 'Export PDF'};
 const SECONDARY_BUTTON = {label: 'PDF', variant: 'tinted'} as const;
 
 /** Becomes the screen's main action once the job has no next status. */
@@ -20,6 +20,7 @@ export function ExportJobButton({job}: {job: Job}): ReactElement {
         {...(isJobFinished(job) ? MAIN_BUTTON : SECONDARY_BUTTON)}
         accessibilityLabel={MAIN_BUTTON.label}
         icon={FileText}
+        className="grow"
         onPress={reportExport.start}
       />
       <ReportExportSheet {...reportExport} />
