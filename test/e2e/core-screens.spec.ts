@@ -13,7 +13,7 @@ test('the screens of an empty log are accessible', async ({phone}) => {
   await phone.tapButton('Privacy and credits');
   await expectAccessibleScreen(phone, 'about');
   await phone.tapButton('Back');
-  await phone.tapButton('Upgrade to Pro');
+  await phone.tapButton(/^Upgrade to Pro/);
   await expectAccessibleScreen(phone, 'upgrade');
 });
 

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {AboutLink} from '@/features/about/ui/AboutLink';
 import {BackupSection} from '@/features/backup/ui/BackupSection';
-import {ExportLogSection} from '@/features/pdf-export/ui/ExportLogSection';
+import {ExportLogLink} from '@/features/pdf-export/ui/ExportLogLink';
 import {DriverSection} from '@/features/preferences/ui/DriverSection';
 import {PreferencesSection} from '@/features/preferences/ui/PreferencesSection';
 import {SubscriptionSection} from '@/features/upgrade/ui/SubscriptionSection';
@@ -13,10 +13,10 @@ export function SettingsScreen(): ReactElement {
     <Screen title="Settings">
       <ScrollBody>
         <DriverSection />
-        <PreferencesSection />
         <BackupSection />
-        <ExportLogSection />
+        <ExportLogLink />
         <SubscriptionSection />
+        <PreferencesSection />
         <AboutLink />
       </ScrollBody>
     </Screen>

@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from '@/components/ui/IconButton';
 import {Pressable} from '@/components/ui/Pressable';
 import {Text} from '@/components/ui/Text';
+import {MAX_PINNED_TEXT_SCALE} from '@/components/ui/theme/tokens';
 import type {Action} from '@/shared/ui/useAction';
 
 interface ShutterBarProps {
@@ -47,7 +48,10 @@ export function ShutterBar({
         disabled={capture.isRunning}
         className="min-h-14 flex-1 items-center justify-center"
         onPress={navigation.goBack}>
-        <Text variant="value" color="on-overlay" maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="value"
+          color="on-overlay"
+          maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}>
           Done
         </Text>
       </Pressable>

@@ -2,13 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import type {ReactElement} from 'react';
 import {Card} from '@/components/ui/Card';
-import {ListRow} from '@/shared/ui/ListRow';
+import {NavigationRow} from '@/shared/ui/NavigationRow';
 
 export function AboutLink(): ReactElement {
   const navigation = useNavigation();
   return (
     <Card className="py-2">
-      <ListRow
+      <NavigationRow
         icon={Info}
         title="Privacy and credits"
         onPress={() => navigation.navigate('About')}

@@ -20,7 +20,7 @@ export function AboutScreen(): ReactElement {
   );
 
   return (
-    <Screen title="Privacy and credits" dismissButton="back">
+    <Screen title="Privacy and Credits" dismissButton="back">
       <ScrollBody>
         <Section title="Privacy">
           <ListRow
@@ -54,7 +54,6 @@ export function AboutScreen(): ReactElement {
               <Button
                 variant="link"
                 label={licenceName}
-                className="max-w-full"
                 onPress={() => openLink.run(licenceUrl)}
               />
             </View>

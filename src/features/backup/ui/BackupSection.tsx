@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import FolderUp from 'lucide-react-native/icons/folder-up';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -7,11 +6,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import {Badge} from '@/components/ui/Badge';
 import {Divider} from '@/components/ui/Divider';
-import {Icon} from '@/components/ui/Icon';
 import {Spinner} from '@/components/ui/Spinner';
 import type {Tone} from '@/components/ui/theme/tokens';
 import {formatDateTime} from '@/shared/lib/londonTime';
 import {ListRow} from '@/shared/ui/ListRow';
+import {NavigationRow} from '@/shared/ui/NavigationRow';
 import {Section} from '@/shared/ui/Section';
 import {SwitchRow} from '@/shared/ui/SwitchRow';
 import type {CloudState} from '../model/backupStatus';
@@ -35,7 +34,6 @@ export function BackupSection(): ReactElement {
   const navigation = useNavigation();
   const cloud = useCloudBackup();
   const {state, status, setOn, deleteBackup} = cloud;
-  const chevron = <Icon as={ChevronRight} color="muted" />;
   const canDelete =
     state === 'off' ? status.headId !== null : state !== 'conflict';
 
@@ -52,14 +50,13 @@ export function BackupSection(): ReactElement {
       {state !== 'off' && <CloudStatus cloud={cloud} />}
       <SaveCodeNotice />
       <Divider />
-      <ListRow
+      <NavigationRow
         icon={KeyRound}
         title="Restore Code"
         subtitle="Opens your backups on a new phone"
-        trailing={chevron}
         onPress={() => navigation.navigate('RestoreCode')}
       />
-      <ListRow
+      <NavigationRow
         icon={FolderUp}
         title="Cloud-drive folder"
         subtitle={
@@ -67,10 +64,9 @@ export function BackupSection(): ReactElement {
             ? 'Save a backup file, free'
             : `Last saved ${formatDateTime(status.fileBackupAt)}`
         }
-        trailing={chevron}
         onPress={() => navigation.navigate('FileBackup')}
       />
-      <ListRow
+      <NavigationRow
         icon={CloudDownload}
         title="Restore from code"
         subtitle={
@@ -78,7 +74,6 @@ export function BackupSection(): ReactElement {
             ? 'From App Cloud or a backup file'
             : 'A restore is not finished'
         }
-        trailing={chevron}
         onPress={() => navigation.navigate('Restore')}
       />
       {canDelete && (

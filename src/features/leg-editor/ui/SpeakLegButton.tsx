@@ -9,7 +9,7 @@ export function SpeakLegButton({form}: {form: LegForm}): ReactElement {
   const distanceUnit = useSetting('distanceUnit');
   return (
     <SpeakButton
-      title="Speak a leg"
+      title="Speak a Leg"
       example="train from Leeds to York, twelve pounds forty"
       mainFields={['mode', 'fromText', 'toText', 'costPence', 'distanceMiles']}
       readTranscript={readSpokenLeg}

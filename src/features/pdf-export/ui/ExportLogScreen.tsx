@@ -20,7 +20,7 @@ export function ExportLogScreen(): ReactElement {
       : 'No jobs between these dates. Choose other dates.';
 
   return (
-    <Screen title="Export whole log" dismissButton="back">
+    <Screen title="Export Whole Log" dismissButton="back">
       <ScrollBody
         footer={
           <Button

@@ -61,7 +61,7 @@ function PhotoOptionRow({
   const {label, description} = PHOTO_OPTIONS[name];
   const rowProps = {
     title: label,
-    trailing: <Text variant="label">{formatByteCount(byteCount)}</Text>,
+    value: <Text variant="label">{formatByteCount(byteCount)}</Text>,
   };
 
   // Not a disabled Pressable, whose reduced opacity would make the reason hard to read.

@@ -41,6 +41,7 @@ export function LocationEditorScreen(
             nextName="line1"
             label="Name"
             keyboard="name"
+            autoFocus={form.getValues('name') === ''}
           />
           <Controller
             control={form.control}

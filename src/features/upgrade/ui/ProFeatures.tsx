@@ -34,7 +34,7 @@ export function ProFeatures(): ReactElement {
         />
         <ListRow
           icon={CloudUpload}
-          title="Cloud backup"
+          title="App Cloud backup"
           subtitle="Automatic and encrypted"
         />
       </View>

@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type {ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {Badge} from '@/components/ui/Badge';
-import {Button} from '@/components/ui/Button';
 import {Spinner} from '@/components/ui/Spinner';
-import {Text} from '@/components/ui/Text';
 import {
   formatMonthlyUsage,
   useMonthlyJobCount,
@@ -19,6 +18,7 @@ import {getLondonDate} from '@/shared/lib/londonTime';
 import {formatDate} from '@/shared/lib/plainDate';
 import {PRODUCT_IDS} from '@/shared/services/billing';
 import {ListRow} from '@/shared/ui/ListRow';
+import {NavigationRow} from '@/shared/ui/NavigationRow';
 import {Section} from '@/shared/ui/Section';
 import {ValueRow} from '@/shared/ui/ValueRow';
 import {PLANS} from '../model/plans';
@@ -53,15 +53,14 @@ function FreeStatus(): ReactElement {
   const navigation = useNavigation();
   const jobCount = useMonthlyJobCount();
   return (
-    <>
-      {jobCount !== undefined && (
-        <Text color="muted">{formatMonthlyUsage(jobCount)}</Text>
-      )}
-      <Button
-        label="Upgrade to Pro"
-        onPress={() => navigation.navigate('Upgrade', {})}
-      />
-    </>
+    <NavigationRow
+      icon={CircleArrowUp}
+      title="Upgrade to Pro"
+      subtitle={
+        jobCount === undefined ? undefined : formatMonthlyUsage(jobCount)
+      }
+      onPress={() => navigation.navigate('Upgrade', {})}
+    />
   );
 }
 

@@ -17,7 +17,7 @@ import {PlanOption} from './PlanOption';
 import {ProFeatures} from './ProFeatures';
 
 const REASON_MESSAGES = {
-  monthlyLimit: `You have logged this month’s ${FREE_MONTHLY_JOB_LIMIT} free jobs. This one is not saved yet, but what you entered is still on the form.`,
+  monthlyLimit: `You have logged this month’s ${FREE_MONTHLY_JOB_LIMIT} free jobs. This one is not saved yet. It stays on the form, to save with Pro or from the 1st.`,
   vehicleCheck: 'MOT and tax checks are part of Platebook Pro.',
   cloudBackup: 'App Cloud backup is part of Platebook Pro.',
 };
@@ -60,7 +60,6 @@ export function UpgradeScreen({
           />
         )}
         {reason && <Notice tone="info" message={REASON_MESSAGES[reason]} />}
-        <ProFeatures />
         {productsQuery.isFetching && <Spinner />}
         {isStoreUnavailable && (
           <Notice
@@ -84,6 +83,7 @@ export function UpgradeScreen({
             </FieldRow>
           </View>
         )}
+        <ProFeatures />
         <Text variant="caption" color="muted" className="text-center">
           Charged to your store account. Renews automatically unless you cancel
           at least 24 hours before the period ends. Your log stays yours if you
