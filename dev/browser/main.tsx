@@ -1,4 +1,3 @@
-import '@fontsource/roboto/latin-400.css';
 import '../../global.css';
 import './preview.css';
 import {createRoot} from 'react-dom/client';

@@ -1,3 +1,7 @@
+@import '@fontsource/roboto/latin-400.css';
+@import '@fontsource/roboto/latin-500.css';
+@import '@fontsource/roboto/latin-700.css';
+
 @font-face {
   font-family: BarlowSemiCondensed-SemiBold;
   src: url('../../assets/fonts/BarlowSemiCondensed-SemiBold.ttf');
@@ -25,6 +29,11 @@ body {
 
 #app * {
   scrollbar-width: none;
+}
+
+/* Yoga has no automatic minimum size, so on a phone a long word wraps inside a flexible Text. */
+#app [dir] {
+  min-width: 0;
 }
 
 /* A FlashList inside `display: none` measures zero and then renders every row. */

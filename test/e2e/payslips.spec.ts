@@ -146,7 +146,7 @@ test.describe('with sample payslips', () => {
 
     await phone.tapButton(/^Not paid yet/);
 
-    await expect(phone.getButton(/J1054.* Not listed$/)).toBeVisible();
+    await expect(phone.getButton(/J1052.* Not listed$/)).toBeVisible();
     await expectAccessibleScreen(phone, 'unpaid-jobs');
   });
 
@@ -155,7 +155,7 @@ test.describe('with sample payslips', () => {
     await expectAccessibleScreen(phone, 'payslip-detail');
 
     expect(await downloadText(phone, 'Query with the office')).toContain(
-      'Job J1054',
+      'Job J1052',
     );
   });
 

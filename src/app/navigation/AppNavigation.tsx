@@ -29,11 +29,12 @@ export function AppNavigation({
       initialState={initialState}
       theme={theme}
       documentTitle={{enabled: false}}>
-      <SheetHost>
-        <RootStack />
-        <ConfirmationHost />
-      </SheetHost>
-      <ToastHost />
+      <ToastHost>
+        <SheetHost>
+          <RootStack />
+          <ConfirmationHost />
+        </SheetHost>
+      </ToastHost>
     </NavigationContainer>
   );
 }

@@ -45,7 +45,7 @@ export function TabBar({
               variant="tab"
               color={color}
               numberOfLines={1}
-              allowFontScaling={false}>
+              maxFontSizeMultiplier={1.15}>
               {TABS[name].label}
             </Text>
           </Pressable>

@@ -13,6 +13,7 @@ import type {
 import type {Photo, PhotoCategory} from '@/entities/photo/model/photo';
 import type {Acceptance} from '@/entities/reading/model/acceptance';
 import type {JobFormSource} from '@/features/job-form/model/jobFormSource';
+import type {FocusableField} from '@/features/job-form/ui/JobFormBody';
 import type {ScanTarget} from '@/features/scanner/model/scanTarget';
 import type {UpgradeReason} from '@/features/upgrade/ui/UpgradeScreen';
 
@@ -35,6 +36,7 @@ export type StackRoutes = {
   JobDetail: {jobId: string};
   JobForm: {
     source?: JobFormSource;
+    focusedField?: FocusableField;
     pickedAddress?: {stop: Stop; address: Address};
     acceptance?: Acceptance;
   };

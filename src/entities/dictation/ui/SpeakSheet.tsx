@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import {Button} from '@/components/ui/Button';
 import type {Acceptance} from '@/entities/reading/model/acceptance';
 import type {ReadingField} from '@/entities/reading/model/candidate';
@@ -33,34 +32,41 @@ export function SpeakSheet({
   const {dictation, reading} = spokenReading;
   const {tapped, untapped, toggleCandidate} = useCandidateSelection(reading);
   const heardFields = getKeys(reading);
+  const hasFailed = dictation.errorCode !== null && heardFields.length === 0;
 
   function acceptTapped(): void {
     onAccept({tapped, untapped: []});
   }
 
   return (
-    <Sheet title={title} onClose={acceptTapped}>
+    <Sheet
+      title={title}
+      onClose={acceptTapped}
+      footer={
+        hasFailed ? (
+          <Button
+            label="Type instead"
+            className="grow"
+            onPress={acceptTapped}
+          />
+        ) : (
+          <AcceptButtons
+            tapped={tapped}
+            untapped={untapped}
+            onAccept={onAccept}
+          />
+        )
+      }>
       <DictationHint dictation={dictation} />
       <TranscriptPanel spokenReading={spokenReading} example={example} />
-      {dictation.errorCode !== null && heardFields.length === 0 ? (
-        <Button label="Type instead" onPress={acceptTapped} />
-      ) : (
-        <>
-          <CandidateList
-            reading={reading}
-            tapped={tapped}
-            fields={[...new Set([...mainFields, ...heardFields])]}
-            isSearching={dictation.status !== 'idle'}
-            onPress={toggleCandidate}
-          />
-          <View className="flex-row flex-wrap gap-2.5">
-            <AcceptButtons
-              tapped={tapped}
-              untapped={untapped}
-              onAccept={onAccept}
-            />
-          </View>
-        </>
+      {!hasFailed && (
+        <CandidateList
+          reading={reading}
+          tapped={tapped}
+          fields={[...new Set([...mainFields, ...heardFields])]}
+          isSearching={dictation.status !== 'idle'}
+          onPress={toggleCandidate}
+        />
       )}
     </Sheet>
   );

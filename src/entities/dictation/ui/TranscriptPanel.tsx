@@ -7,7 +7,7 @@ import {Text} from '@/components/ui/Text';
 import type {SpokenReading} from '../model/useSpokenReading';
 import {ListeningIndicator} from './ListeningIndicator';
 
-/** Keeps a long transcript from pushing Accept all off the screen. */
+/** Keeps a long transcript from pushing the candidates off the screen. */
 const MAX_VISIBLE_LENGTH = 120;
 
 interface TranscriptPanelProps {

@@ -1,4 +1,5 @@
 import type {ColorToken} from '@/components/ui/theme/tokens';
+import {sumBy} from '@/shared/lib/array';
 import {formatRegistration} from '@contract/registration';
 import type {Vehicle} from './vehicle';
 
@@ -7,6 +8,8 @@ const VISIBLE_VIN_LENGTH = 7;
 /** In view box units. */
 const VIEW_BOX_HEIGHT = 40;
 const CHARACTER_WIDTH = 15;
+/** Other characters count as equal, so that most plates in a list are the same width. */
+const WIDE_CHARACTER_WIDTHS: Partial<Record<string, number>> = {M: 17, W: 21};
 const HORIZONTAL_PADDING = 12;
 
 type VehicleIdentifiers = Pick<Vehicle, 'reg' | 'vin'>;
@@ -27,10 +30,14 @@ export function getPlateText({reg, vin}: VehicleIdentifiers): string {
 
 export function getPlateLayout(vehicle: VehicleIdentifiers): PlateLayout {
   const text = getPlateText(vehicle);
+  const textWidth = sumBy(
+    [...text],
+    character => WIDE_CHARACTER_WIDTHS[character] ?? CHARACTER_WIDTH,
+  );
   return {
     text,
     viewBox: {
-      width: text.length * CHARACTER_WIDTH + 2 * HORIZONTAL_PADDING,
+      width: textWidth + 2 * HORIZONTAL_PADDING,
       height: VIEW_BOX_HEIGHT,
     },
     colors: vehicle.reg

@@ -25,11 +25,11 @@ const CONFIGS: Record<
   ScannerConfig
 > = {
   job: {title: 'Scan', modes: ['document', 'windscreen', 'receipt']},
-  reg: {title: 'Scan registration', modes: ['windscreen', 'document']},
+  reg: {title: 'Scan Registration', modes: ['windscreen', 'document']},
   vin: {title: 'Scan VIN', modes: ['windscreen', 'document']},
-  pickupPostcode: {title: 'Scan pickup', modes: ['document']},
-  dropoffPostcode: {title: 'Scan drop-off', modes: ['document']},
-  receipt: {title: 'Scan receipt', modes: ['receipt']},
+  pickupPostcode: {title: 'Scan Pickup', modes: ['document']},
+  dropoffPostcode: {title: 'Scan Drop-off', modes: ['document']},
+  receipt: {title: 'Receipt', modes: ['receipt']},
   vehicleMatch: {title: 'Right car?', modes: ['windscreen']},
 };
 

@@ -29,13 +29,14 @@ export function ExportButtons({
         accessibilityLabel="CSV for an accountant"
         variant="tinted"
         icon={FileSpreadsheet}
+        className="grow"
         isBusy={csvExport.isRunning}
         onPress={csvExport.run}
       />
       <Button
         label="Expenses claim"
         icon={FileText}
-        className="flex-1"
+        className="grow-[100]"
         onPress={isClaimEmpty ? showEmptyClaimToast : claimExport.start}
       />
       <ReportExportSheet {...claimExport} />

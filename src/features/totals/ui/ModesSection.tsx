@@ -29,7 +29,7 @@ export function ModesSection({modes}: Pick<Totals, 'modes'>): ReactElement {
           icon={LEG_MODE_ICONS[mode]}
           title={LEG_MODE_LABELS[mode]}
           subtitle={formatCount(legCount, 'leg')}
-          trailing={<Text variant="item">{formatPence(costPence)}</Text>}
+          value={<Text variant="item">{formatPence(costPence)}</Text>}
         />
       ))}
     </Section>

@@ -73,7 +73,7 @@ export function WeekChart({weeks, period}: WeekChartProps): ReactElement {
               key={start}
               variant="tab"
               color="muted"
-              allowFontScaling={false}
+              maxFontSizeMultiplier={1}
               className={isDense ? '' : 'flex-1 text-center'}>
               {formatShortDate(start, start)}
             </Text>

@@ -17,7 +17,7 @@ export function WeekTotalTile(): ReactElement {
   );
   return (
     <FigureTile
-      label="This week"
+      label="This week’s totals"
       figure={totals && formatPence(totals.balancePence)}
       caption={
         totals
