@@ -1,80 +1,20 @@
-import './support/fakeVoiceModule';
 import fc from 'fast-check';
 import {Platform} from 'react-native';
-import {deviceSpeechRecognizer} from '@/device/deviceSpeechRecognizer';
 import {
-  createDictationController,
-  type DictationController,
-} from '@/entities/dictation/model/dictationController';
-import {
-  type DictationMode,
-  type DictationState,
   FINAL_RESULT_TIMEOUT_MS,
   FIRST_WORD_TIMEOUT_MS,
   SILENCE_TIMEOUT_MS,
   START_TIMEOUT_MS,
 } from '@/entities/dictation/model/dictationState';
-import {getTranscriptText} from '@/entities/dictation/model/transcript';
 import {TEXT_LIMITS} from '@/shared/lib/textLimits';
-import {createConditionsStore} from '../../dev/fakes/conditions';
-import {createConditionServices} from '../../dev/fakes/conditionServices';
 import {
-  emitNativeEvents,
-  getAndroidError,
-  getIosError,
-  type NativeEvent,
-  PLATFORMS,
-  resetVoiceState,
-  voiceState,
-} from './support/voiceEvents';
-
-const conditions = createConditionsStore();
-let controller: DictationController;
-
-async function replayEvents(...eventGroups: NativeEvent[][]) {
-  for (const events of eventGroups) {
-    emitNativeEvents(events);
-    await jest.advanceTimersByTimeAsync(100);
-  }
-}
-
-async function startDictation(mode: DictationMode) {
-  let state: DictationState;
-  const handle = controller.startDictation(mode, nextState => {
-    state = nextState;
-  });
-  await jest.advanceTimersByTimeAsync(0);
-  return {
-    ...handle,
-    getResult: () => ({
-      status: state.status,
-      text: getTranscriptText(state.transcript),
-      errorCode: state.errorCode,
-    }),
-  };
-}
-
-type TestDictation = Awaited<ReturnType<typeof startDictation>>;
-
-function expectEnded(
-  dictation: TestDictation,
-  text: string,
-  errorCode: string | null = null,
-) {
-  expect(dictation.getResult()).toEqual({status: 'idle', text, errorCode});
-  expect(voiceState.isRecording).toBe(false);
-}
-
-beforeEach(() => {
-  resetVoiceState();
-  conditions.setState({isDictationAllowed: true});
-  controller = createDictationController({
-    permissions: createConditionServices(conditions).permissions,
-    speechRecognizer: deviceSpeechRecognizer,
-  });
-});
-
-afterEach(() => jest.runAllTimersAsync());
+  conditions,
+  controller,
+  expectEnded,
+  replayEvents,
+  startDictation,
+} from './support/testDictation';
+import {emitNativeEvents, PLATFORMS, voiceState} from './support/voiceEvents';
 
 describe.each(PLATFORMS)('on $os', platform => {
   const {getPartialResult, getFinalResult, noSpeechError, audioError} =
@@ -294,55 +234,4 @@ describe.each(PLATFORMS)('on $os', platform => {
     expectEnded(await startDictation('phrase'), '', 'permissionDenied');
     expect(voiceState.locales).toEqual([]);
   });
-});
-
-describe('on android only', () => {
-  const [{getPartialResult}] = PLATFORMS;
-
-  beforeEach(() => {
-    jest.replaceProperty(Platform, 'OS', 'android');
-  });
-
-  test('a second Start and an End without Results lose nothing', async () => {
-    const dictation = await startDictation('phrase');
-
-    await replayEvents([['onSpeechStart']], getPartialResult('Karen'), [
-      ['onSpeechEnd'],
-    ]);
-    await jest.runAllTimersAsync();
-
-    expectEnded(dictation, 'Karen');
-  });
-
-  test('Results without matches keep the partial result', async () => {
-    const dictation = await startDictation('phrase');
-
-    await replayEvents(getPartialResult('Karen'), [
-      ['onSpeechResults', {value: []}],
-    ]);
-
-    expectEnded(dictation, 'Karen');
-  });
-});
-
-test.each([
-  ['android', 'noSpeech', getAndroidError(6)],
-  ['android', 'noSpeech', getAndroidError(7)],
-  ['android', 'failed', getAndroidError(8)],
-  ['android', 'permissionDenied', getAndroidError(9)],
-  ['android', 'modelUnavailable', getAndroidError(12)],
-  ['android', 'modelUnavailable', getAndroidError(13)],
-  ['ios', 'noSpeech', getIosError(1110)],
-  ['ios', 'modelUnavailable', getIosError(102)],
-  ['ios', 'modelUnavailable', getIosError(201)],
-  ['ios', 'modelUnavailable', getIosError('on_device_unsupported')],
-  ['ios', 'permissionDenied', getIosError('permission_denied')],
-  ['ios', 'failed', getIosError('start_recording')],
-] as const)('%s reports %s for %j', async (os, errorCode, events) => {
-  jest.replaceProperty(Platform, 'OS', os);
-  const dictation = await startDictation('continuous');
-
-  await replayEvents(events);
-
-  expectEnded(dictation, '', errorCode);
 });
