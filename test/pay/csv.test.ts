@@ -2,14 +2,18 @@ import Papa from 'papaparse';
 import {formatLedgerCsv} from '@/features/totals/model/ledgerCsv';
 import {buildJob} from './support';
 
-function exportJobNumber(jobNumber: string) {
+function exportCsv(jobNumber: string) {
   const job = {
     ...buildJob({jobNumber}),
     workDate: '2026-12-15',
     route: '',
     earnedPence: 5000,
   };
-  const csv = formatLedgerCsv({jobs: [job], legs: []});
+  return formatLedgerCsv({jobs: [job], legs: []});
+}
+
+function exportJobNumber(jobNumber: string) {
+  const csv = exportCsv(jobNumber);
   return Papa.parse<Record<string, string>>(csv, {header: true}).data[0]?.[
     'Job number'
   ];
@@ -50,3 +54,10 @@ test('an empty period has a byte order mark, a header and totals, with CRLF line
     /^\uFEFFDate,Type,.*\r\n,Total,.*\r\n$/,
   );
 });
+
+test.each(['A;=1+1', 'A\t=1+1'])(
+  '%p is quoted, so that it stays one cell',
+  text => {
+    expect(exportCsv(text)).toContain(`,"${text}",`);
+  },
+);

@@ -45,7 +45,12 @@ export function formatLedgerCsv(ledger: Ledger): string {
     ...ledger.legs.map(buildLegRow),
   ].sort((first, second) => Date.parse(first.Date) - Date.parse(second.Date));
   const totalRow = {Type: 'Total', ...buildAmountCells(ledger)};
-  return `${BYTE_ORDER_MARK}${Papa.unparse<CsvRow>([...rows, totalRow], {columns: [...COLUMNS]})}\r\n`;
+  const csv = Papa.unparse<CsvRow>([...rows, totalRow], {
+    columns: [...COLUMNS],
+    // LibreOffice also splits on these by default.
+    quotes: cell => /[;\t]/.test(cell),
+  });
+  return `${BYTE_ORDER_MARK}${csv}\r\n`;
 }
 
 function buildJobRow(job: JobSummary): CsvRow & {Date: string} {
