@@ -1,5 +1,9 @@
 import fc from 'fast-check';
-import {unlinkJob, updateLine} from '@/entities/payslip/model/payslipCommands';
+import {
+  markLinesVerified,
+  unlinkJob,
+  updateLine,
+} from '@/entities/payslip/model/payslipCommands';
 import {listLines} from '@/entities/payslip/model/payslipRepository';
 import type {Database} from '@/shared/db/database';
 import {openTestLogbook} from '../support/testDevice';
@@ -71,6 +75,16 @@ test('an unlinked job is not linked again', async () => {
   expect(await listLinkedJobIds(payslipId)).toEqual([null]);
 });
 
+test('a link survives a top-up on a later payslip', async () => {
+  const job = await insertPayJob(database);
+  const payslipId = await insertPayslip(database, [{reg: REG}]);
+  await insertPayslip(database, [{references: ['J1001']}], {period: NEXT_WEEK});
+
+  await markLinesVerified(database, payslipId);
+
+  expect(await listLinkedJobIds(payslipId)).toEqual([job.id]);
+});
+
 describe('two jobs with one registration', () => {
   let firstId: string;
   let secondId: string;
@@ -97,6 +111,17 @@ describe('two jobs with one registration', () => {
     ]);
 
     expect(await listLinkedJobIds(payslipId)).toEqual([secondId]);
+  });
+
+  test('do not share two lines that are both dated for the first', async () => {
+    const line = {reg: REG, date: '2026-12-15'};
+
+    const payslipId = await insertPayslip(database, [
+      {...line, references: ['J1001']},
+      line,
+    ]);
+
+    expect(await listLinkedJobIds(payslipId)).toEqual([firstId, null]);
   });
 
   test('are distinguished when another payslip pays one', async () => {

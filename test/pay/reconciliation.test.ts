@@ -3,6 +3,7 @@ import {deleteJob} from '@/entities/job/model/jobRepository';
 import {
   linkJobs,
   markLinesVerified,
+  unlinkJob,
 } from '@/entities/payslip/model/payslipCommands';
 import {buildQueryMessage} from '@/features/payslips/model/payMessages';
 import type {Database} from '@/shared/db/database';
@@ -58,6 +59,16 @@ describe('a job of £50 with £8 of waiting time', () => {
       'an unresolved line without a registration',
       [{references: ['31002']}],
     ],
+    [
+      'unknown',
+      'a line of its registration with a character dropped',
+      [{reg: 'K71HWP'}],
+    ],
+    [
+      'unknown',
+      'a line of its number and another registration',
+      [{...SECOND_LINE, reg: 'MT23XRE'}],
+    ],
     ['notListed', 'an unresolved line of another vehicle', [{reg: 'MT23XRE'}]],
   ])('is %s given %s', async (expectedStatus, _name, lines) => {
     const payslipId = await insertPayslip(database, [FIRST_LINE, ...lines]);
@@ -92,11 +103,103 @@ test('a manually linked job is paid', async () => {
 test.each([
   ['the gross exceeds the lines', {grossPence: 10800}],
   ['the net exceeds the lines', {grossPence: null, netPence: 10800}],
+  ['the lines exceed the gross', {grossPence: 3000}],
+  ['the only total is a net after tax', {grossPence: null, netPence: 4900}],
   ['there is no total', {grossPence: null}],
 ])('an unlisted job is unknown if %s', async (_name, figures) => {
   const payslipId = await insertPayslip(database, [FIRST_LINE], figures);
 
   expect((await getStatuses(database, payslipId)).J1002).toBe('unknown');
+});
+
+test.each([5000, 5700, 4800, 5500])(
+  'a gross of %i pence agrees with a fee of 5000, an expense of 700 and a deduction of 200',
+  async grossPence => {
+    const payslipId = await insertPayslip(
+      database,
+      [
+        FIRST_LINE,
+        {kind: 'expense', amountPence: 700},
+        {kind: 'deduction', amountPence: 200},
+      ],
+      {grossPence},
+    );
+
+    expect((await getStatuses(database, payslipId)).J1002).toBe('notListed');
+  },
+);
+
+test.each([
+  ['paid', 8000],
+  ['unknown', 3000],
+])(
+  'a job whose line reads £80 for £50 is %s if the gross is %i pence',
+  async (expectedStatus, grossPence) => {
+    const payslipId = await insertPayslip(
+      database,
+      [{...FIRST_LINE, amountPence: 8000}],
+      {grossPence},
+    );
+
+    expect((await getStatuses(database, payslipId)).J1001).toBe(expectedStatus);
+  },
+);
+
+test('an extra on a later payslip does not hide a missing fee', async () => {
+  const payslipId = await insertPayslip(database, [FIRST_LINE]);
+
+  await insertPayslip(
+    database,
+    [{...SECOND_LINE, kind: 'extra', amountPence: 800}],
+    {period: NEXT_WEEK},
+  );
+
+  expect((await getReconciliation(database, payslipId)).shortfallPence).toBe(
+    5000,
+  );
+});
+
+test('a statement that is imported twice pays a job once', async () => {
+  const payslipId = await insertPayslip(database, [FIRST_LINE, SECOND_LINE]);
+
+  await insertPayslip(database, [FIRST_LINE, SECOND_LINE]);
+
+  expect((await getReconciliation(database, payslipId)).shortfallPence).toBe(
+    800,
+  );
+});
+
+test('two equal lines on one payslip both count', async () => {
+  const extra = {...SECOND_LINE, kind: 'extra' as const, amountPence: 400};
+
+  const payslipId = await insertPayslip(database, [SECOND_LINE, extra, extra]);
+
+  expect((await getStatuses(database, payslipId)).J1002).toBe('paid');
+});
+
+test('a job that an unresolved line of a later payslip names is unknown', async () => {
+  const payslipId = await insertPayslip(database, [FIRST_LINE]);
+
+  await insertPayslip(database, [{reg: secondJob.reg}], {period: NEXT_WEEK});
+
+  expect((await getStatuses(database, payslipId)).J1002).toBe('unknown');
+});
+
+test('a listed job that is deleted and logged again is unknown', async () => {
+  const payslipId = await insertPayslip(database, [FIRST_LINE, SECOND_LINE]);
+
+  await deleteJob(database, secondJob.id, NOW);
+  await insertPayJob(database, {jobNumber: 'J1002'});
+
+  expect((await getStatuses(database, payslipId)).J1002).toBe('unknown');
+});
+
+test('a job that the driver unlinks from its line is not listed', async () => {
+  const payslipId = await insertPayslip(database, [FIRST_LINE, SECOND_LINE]);
+
+  await unlinkJob(database, payslipId, secondJob.id);
+
+  expect((await getStatuses(database, payslipId)).J1002).toBe('notListed');
 });
 
 test('a late extra does not make its job short', async () => {

@@ -2,7 +2,7 @@ import {deletePayslip} from '@/entities/payslip/model/payslipRepository';
 import {loadUnpaidJobs} from '@/entities/payslip/model/unpaidJobs';
 import type {Database} from '@/shared/db/database';
 import {openTestLogbook} from '../support/testDevice';
-import {insertPayJob, insertPayslip, WEEK} from './support';
+import {insertPayJob, insertPayslip, NEXT_WEEK, WEEK} from './support';
 
 let database: Database;
 
@@ -38,3 +38,17 @@ test('deleting a payslip makes its jobs unpaid', async () => {
 
   expect((await loadUnpaidJobs(database, WEEK.start)).owedPence).toBe(10800);
 });
+
+test.each([
+  [2, 'the next week', NEXT_WEEK],
+  [0, 'a year later', {start: '2027-12-13', end: '2027-12-19'}],
+])(
+  '%i jobs are unknown if an unresolved line of %s has their registration',
+  async (expectedCount, _name, period) => {
+    await insertPayslip(database, [{reg: 'AB12CDE'}], {period});
+
+    expect((await loadUnpaidJobs(database, WEEK.start)).unknownCount).toBe(
+      expectedCount,
+    );
+  },
+);

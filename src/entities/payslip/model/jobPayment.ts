@@ -1,5 +1,6 @@
 import {isPayable, type JobSummary} from '@/entities/job/model/jobSummary';
-import {type PayslipLine, sumAmounts} from './payslip';
+import {groupBy} from '@/shared/lib/array';
+import {type ConfirmedLine, type PayslipLine, sumAmounts} from './payslip';
 
 export type PayStatus =
   'notListed' | 'short' | 'unknown' | 'paid' | 'onOtherPayslip' | 'notOwed';
@@ -15,49 +16,65 @@ export interface JobPayment {
   shortfallPence: number;
 }
 
-export function isDisputed({status}: JobPayment): boolean {
+interface PaymentEvidence {
+  /** The job's lines on this payslip. */
+  lines: ConfirmedLine[];
+  /** The job's lines on other payslips. */
+  otherLines: ConfirmedLine[];
+  /** False if a missed, misread or unresolved line could pay the job. */
+  isReadingConclusive: boolean;
+  /** If so, an overpayment may be a misread amount. */
+  doLinesExceedTotal: boolean;
+}
+
+export function isDisputed({status}: Pick<JobPayment, 'status'>): boolean {
   return status === 'short' || status === 'notListed';
 }
 
-/** `otherLines` are the job's lines on other payslips. */
 export function assessJob(
   job: JobSummary,
-  lines: PayslipLine[],
-  otherLines: readonly PayslipLine[],
-  isReadingConclusive: boolean,
+  evidence: PaymentEvidence,
 ): JobPayment {
+  const {lines, otherLines} = evidence;
+  const paidPence = sumAmounts(omitDuplicates([...lines, ...otherLines]));
+  const duePence = job.earnedPence === null ? 0 : job.earnedPence - paidPence;
+  const status = isPayable(job) ? getStatus(duePence, evidence) : 'notOwed';
+  const shortfallPence = isDisputed({status}) ? duePence : 0;
+  return {job, status, lines, paidPence, shortfallPence};
+}
+
+function getStatus(
+  duePence: number,
+  {lines, otherLines, isReadingConclusive, doLinesExceedTotal}: PaymentEvidence,
+): PayStatus {
   const allLines = [...lines, ...otherLines];
-  const paidPence = sumAmounts(allLines);
-  const duePence = (job.earnedPence ?? 0) - paidPence;
-  const linesWithoutAmount = allLines.filter(line => line.amountPence === null);
-
-  function getStatus(): PayStatus {
-    if (!isPayable(job)) {
-      return 'notOwed';
-    }
-    if (allLines.length === 0) {
-      return isReadingConclusive ? 'notListed' : 'unknown';
-    }
-    if (lines.length === 0) {
-      return 'onOtherPayslip';
-    }
-    if (linesWithoutAmount.length > 0) {
-      return linesWithoutAmount.some(isManual) ? 'paid' : 'unknown';
-    }
-    if (duePence <= 0) {
-      return 'paid';
-    }
-    return isReadingConclusive || lines.every(isManual) ? 'short' : 'unknown';
+  if (allLines.length === 0) {
+    return isReadingConclusive ? 'notListed' : 'unknown';
   }
+  const isFeeMissing =
+    duePence > 0 && allLines.every(({kind}) => kind === 'extra');
+  if (lines.length === 0 && !isFeeMissing) {
+    return 'onOtherPayslip';
+  }
+  const linesWithoutAmount = allLines.filter(line => line.amountPence === null);
+  if (linesWithoutAmount.length > 0) {
+    return linesWithoutAmount.some(isManual) ? 'paid' : 'unknown';
+  }
+  if (duePence <= 0) {
+    return duePence < 0 && doLinesExceedTotal ? 'unknown' : 'paid';
+  }
+  const isEnteredManually = lines.length > 0 && lines.every(isManual);
+  return isReadingConclusive || isEnteredManually ? 'short' : 'unknown';
+}
 
-  const payment = {
-    job,
-    status: getStatus(),
-    lines,
-    paidPence,
-    shortfallPence: 0,
-  };
-  return isDisputed(payment) ? {...payment, shortfallPence: duePence} : payment;
+/** A statement that was imported twice, such as a PDF and a photo of it, pays a job once. */
+function omitDuplicates(lines: ConfirmedLine[]): ConfirmedLine[] {
+  const equalLines = groupBy(lines, ({period, kind, amountPence}) =>
+    [period.start, period.end, kind, amountPence].join(),
+  );
+  return [...equalLines.values()].flatMap(group =>
+    group.filter(line => line.payslipId === group[0]?.payslipId),
+  );
 }
 
 function isManual({kind}: PayslipLine): boolean {

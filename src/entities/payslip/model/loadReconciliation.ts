@@ -3,8 +3,9 @@ import {
   listJobSummaries,
 } from '@/entities/job/model/jobSummary';
 import type {Database} from '@/shared/db/database';
-import type {ConfirmedPayslip, PayslipLine} from './payslip';
-import {listLines} from './payslipRepository';
+import type {ConfirmedPayslip} from './payslip';
+import {listConfirmedLines, listLines} from './payslipRepository';
+import {findPossiblyPaidJobIds} from './possiblyPaidJobs';
 import {type Reconciliation, reconcilePayslip} from './reconcile';
 
 /** Reads only the jobs of the payslip's period and those that it pays, all through indexes. */
@@ -20,10 +21,17 @@ export async function loadReconciliation(
   const [lines, jobs, otherLines] = await Promise.all([
     listLines(database, payslip.id),
     listJobSummaries(database, {sql: `id IN (${jobIdsSql})`, params}),
-    database.query<PayslipLine>(
-      `SELECT * FROM payslipLines WHERE jobId IN (${jobIdsSql}) AND payslipId != ?`,
-      [...params, payslip.id],
-    ),
+    listConfirmedLines(database, {
+      sql: `jobId IN (${jobIdsSql}) AND payslipId != ?`,
+      params: [...params, payslip.id],
+    }),
   ]);
-  return reconcilePayslip({payslip, lines, jobs, otherLines});
+  const possiblyPaidJobIds = await findPossiblyPaidJobIds(database, jobs);
+  return reconcilePayslip({
+    payslip,
+    lines,
+    jobs,
+    otherLines,
+    possiblyPaidJobIds,
+  });
 }

@@ -6,7 +6,7 @@ import {isUnresolved, type PayslipLine} from './payslip';
 export interface MatchContext {
   jobIndex: JobIndex;
   period: DateRange;
-  /** The jobs whose fee is on another payslip. */
+  /** The jobs whose fee is on another payslip, and that this one is not already linked to. */
   paidJobIds: ReadonlySet<string>;
 }
 
@@ -26,9 +26,17 @@ export function matchLines(
   const datedLines = linkByReg(numberedLines, context, (line, jobs) =>
     getOnlyJob(jobs.filter(job => job.workDate === line.date)),
   );
-  return linkByReg(datedLines, context, (_line, jobs) => {
+  return linkByReg(datedLines, context, (line, jobs) => {
     const job = getOnlyJob(jobs);
-    return job && isInRange(job.workDate, context.period) ? job : undefined;
+    const isDatedForOtherJob = context.jobIndex
+      .listByReg(line)
+      .some(
+        other =>
+          other.workDate === line.date && other.workDate !== job?.workDate,
+      );
+    return job && !isDatedForOtherJob && isInRange(job.workDate, context.period)
+      ? job
+      : undefined;
   });
 }
 

@@ -53,6 +53,11 @@ export interface PayslipLine {
   linkSource: 'automatic' | 'manual';
 }
 
+/** A line of a confirmed payslip, with that payslip's period. */
+export interface ConfirmedLine extends PayslipLine {
+  period: DateRange;
+}
+
 export interface PayslipRecord {
   payslip: Payslip;
   lines: PayslipLine[];
@@ -76,4 +81,11 @@ export function isUnresolved(line: PayslipLine): boolean {
 
 export function sumAmounts(lines: readonly PayslipLine[]): number {
   return sumBy(lines, line => line.amountPence ?? 0);
+}
+
+export function sumAmountsOfKind(
+  lines: readonly PayslipLine[],
+  kind: PaymentKind,
+): number {
+  return sumAmounts(lines.filter(line => line.kind === kind));
 }

@@ -2,8 +2,9 @@ import {v4 as createUuid} from 'uuid';
 import {buildWorkDateCondition} from '@/entities/job/model/jobSummary';
 import type {Database} from '@/shared/db/database';
 import {UserFacingError} from '@/shared/lib/errors';
-import {getMatchRange, loadJobIndex} from './jobIndex';
+import {loadJobIndex} from './jobIndex';
 import {type MatchContext, matchLines} from './matchLines';
+import {getMatchRange} from './matchRange';
 import {
   type ConfirmedPayslip,
   isConfirmed,
@@ -106,7 +107,7 @@ function updateRecord(
     };
     const {payslip, lines} = {...record, ...getChanges(record)};
     const matchedLines = isConfirmed(payslip)
-      ? matchLines(lines, await loadMatchContext(database, payslip))
+      ? matchLines(lines, await loadMatchContext(database, payslip, lines))
       : lines;
     await database.write(buildPayslipUpdate({payslip, lines: matchedLines}));
   });
@@ -115,6 +116,7 @@ function updateRecord(
 async function loadMatchContext(
   database: Database,
   {id, period}: ConfirmedPayslip,
+  lines: readonly PayslipLine[],
 ): Promise<MatchContext> {
   const inRange = buildWorkDateCondition(getMatchRange(period));
   const paidRows = await database.query<{jobId: string}>(
@@ -122,9 +124,15 @@ async function loadMatchContext(
       AND payslipId != ? AND kind != 'extra'`,
     [...inRange.params, id],
   );
+  // Otherwise a later top-up would take a job away from the payslip that paid its fee.
+  const linkedJobIds = new Set(
+    lines.filter(({kind}) => kind === 'fee').map(line => line.jobId),
+  );
   return {
     period,
     jobIndex: await loadJobIndex(database, period),
-    paidJobIds: new Set(paidRows.map(row => row.jobId)),
+    paidJobIds: new Set(
+      paidRows.map(row => row.jobId).filter(jobId => !linkedJobIds.has(jobId)),
+    ),
   };
 }

@@ -4,6 +4,7 @@ import type {DateRange} from '@/shared/lib/dateRange';
 import type {PlainDate} from '@/shared/lib/plainDate';
 import type {SqlStatement, SqlValue} from '@/shared/services/sqlDriver';
 import {
+  type ConfirmedLine,
   type ConfirmedPayslip,
   isConfirmed,
   type Payslip,
@@ -85,6 +86,24 @@ export function listLines(
     'SELECT * FROM payslipLines WHERE payslipId = ? ORDER BY sortOrder',
     [payslipId],
   );
+}
+
+/** `condition` is a SQL expression over a line and its payslip, and must select confirmed payslips only. */
+export async function listConfirmedLines(
+  database: Database,
+  condition: SqlStatement,
+): Promise<ConfirmedLine[]> {
+  const rows = await database.query<
+    PayslipLine & Record<'periodStart' | 'periodEnd', PlainDate>
+  >(
+    `SELECT payslipLines.*, periodStart, periodEnd
+      FROM payslipLines JOIN payslips ON payslips.id = payslipId WHERE ${condition.sql}`,
+    condition.params,
+  );
+  return rows.map(({periodStart: start, periodEnd: end, ...line}) => ({
+    ...line,
+    period: {start, end},
+  }));
 }
 
 export function buildPayslipInsert({

@@ -4,12 +4,14 @@ import {isInRange} from '@/shared/lib/dateRange';
 import {hasConflictingReg} from './jobIndex';
 import {assessJob, type JobPayment} from './jobPayment';
 import {
+  type ConfirmedLine,
   type ConfirmedPayslip,
   isPayLine,
   isUnresolved,
   type PayslipLine,
-  sumAmounts,
+  sumAmountsOfKind,
 } from './payslip';
+import {getUnexplainedPence} from './unexplainedPay';
 
 export interface Reconciliation {
   payslip: ConfirmedPayslip;
@@ -20,20 +22,21 @@ export interface Reconciliation {
   shortfallPence: number;
   refundedPence: number;
   hasJobLines: boolean;
-  /** The pay that no line accounts for: perhaps a missed or misread line. Null without a total. */
+  /** The total less the lines, so negative if they exceed it. Null without a total. */
   unexplainedPence: number | null;
   unresolvedLines: PayslipLine[];
   /** Printed lines that the driver linked to no job, or whose job has been deleted. */
   unlinkedLines: PayslipLine[];
 }
 
-export interface ReconciliationInput {
+interface ReconciliationInput {
   payslip: ConfirmedPayslip;
   lines: readonly PayslipLine[];
   /** The jobs of the period, and those that `lines` are linked to. */
   jobs: readonly JobSummary[];
   /** The lines of other payslips that pay any of `jobs`. */
-  otherLines: readonly PayslipLine[];
+  otherLines: readonly ConfirmedLine[];
+  possiblyPaidJobIds: ReadonlySet<string>;
 }
 
 /** Compares what was logged with what was paid. Any doubt about the reading gives `unknown`. */
@@ -42,19 +45,21 @@ export function reconcilePayslip({
   lines,
   jobs,
   otherLines,
+  possiblyPaidJobIds,
 }: ReconciliationInput): Reconciliation {
-  const linesByJob = groupBy(lines, line => line.jobId);
+  const {period} = payslip;
+  const linesByJob = groupBy(
+    lines.map(line => ({...line, period})),
+    line => line.jobId,
+  );
   const otherLinesByJob = groupBy(otherLines, line => line.jobId);
   const printedLines = lines.filter(
     line => isPayLine(line) && line.kind !== 'manual',
   );
   const unresolvedLines = printedLines.filter(isUnresolved);
   const hasJobLines = printedLines.some(isJobLine);
-  const refundedPence = sumAmounts(
-    lines.filter(({kind}) => kind === 'expense'),
-  );
   const unexplainedPence = hasJobLines
-    ? getUnexplainedPence(payslip, lines, refundedPence)
+    ? getUnexplainedPence(payslip, lines)
     : 0;
 
   const payments = jobs
@@ -65,19 +70,20 @@ export function reconcilePayslip({
       const jobLines = linesByJob.get(job.id) ?? [];
       // The fee that goes with a late extra may be on a payslip that was never imported.
       const isLateExtra =
-        !isInRange(job.workDate, payslip.period) &&
+        !isInRange(job.workDate, period) &&
         jobLines.every(({kind}) => kind === 'extra');
       const isReadingConclusive =
         hasJobLines &&
         !isLateExtra &&
         unexplainedPence === 0 &&
+        !possiblyPaidJobIds.has(job.id) &&
         unresolvedLines.every(line => hasConflictingReg(line, job));
-      return assessJob(
-        job,
-        jobLines,
-        otherLinesByJob.get(job.id) ?? [],
+      return assessJob(job, {
+        lines: jobLines,
+        otherLines: otherLinesByJob.get(job.id) ?? [],
         isReadingConclusive,
-      );
+        doLinesExceedTotal: (unexplainedPence ?? 0) < 0,
+      });
     });
   const owedPayments = payments.filter(({status}) => status !== 'notOwed');
   const jobIds = new Set<string | null>(jobs.map(job => job.id));
@@ -86,14 +92,14 @@ export function reconcilePayslip({
     payslip,
     payments,
     periodJobCount: owedPayments.filter(({job}) =>
-      isInRange(job.workDate, payslip.period),
+      isInRange(job.workDate, period),
     ).length,
     loggedPence: sumBy(
       owedPayments.filter(({status}) => status !== 'onOtherPayslip'),
       ({job}) => job.earnedPence ?? 0,
     ),
     shortfallPence: sumBy(payments, payment => payment.shortfallPence),
-    refundedPence,
+    refundedPence: sumAmountsOfKind(lines, 'expense'),
     hasJobLines,
     unexplainedPence,
     unresolvedLines,
@@ -106,26 +112,6 @@ export function reconcilePayslip({
 /** A code beside an amount may be a payroll item, so a line needs a registration or a job. */
 function isJobLine({kind, reg, jobId}: PayslipLine): boolean {
   return kind === 'fee' && (reg !== null || jobId !== null);
-}
-
-function getUnexplainedPence(
-  {grossPence, netPence, areLinesVerified}: ConfirmedPayslip,
-  lines: readonly PayslipLine[],
-  refundedPence: number,
-): number | null {
-  if (areLinesVerified) {
-    return 0;
-  }
-  const listedPence = sumAmounts(lines.filter(isPayLine));
-  if (grossPence === null) {
-    return netPence === null
-      ? null
-      : Math.max(netPence - refundedPence - listedPence, 0);
-  }
-  // Some offices include refunded expenses in the gross pay.
-  return grossPence === listedPence + refundedPence
-    ? 0
-    : Math.max(grossPence - listedPence, 0);
 }
 
 /** A job without a client may belong to any payslip. */

@@ -8,6 +8,7 @@ import {isInRange} from '@/shared/lib/dateRange';
 import type {PlainDate} from '@/shared/lib/plainDate';
 import {loadReconciliation} from './loadReconciliation';
 import {listPayslipsSince} from './payslipRepository';
+import {findPossiblyPaidJobIds} from './possiblyPaidJobs';
 
 export interface UnpaidJobs {
   /** Oldest first. */
@@ -39,9 +40,12 @@ export async function loadUnpaidJobs(
   const payments = reconciliations.flatMap(
     reconciliation => reconciliation.payments,
   );
-  const unknownJobIds = new Set(
-    payments.filter(({status}) => status === 'unknown').map(({job}) => job.id),
-  );
+  const unknownJobIds = new Set([
+    ...payments
+      .filter(({status}) => status === 'unknown')
+      .map(({job}) => job.id),
+    ...(await findPossiblyPaidJobIds(database, unlinkedJobs)),
+  ]);
   const jobs = unlinkedJobs.filter(job => !unknownJobIds.has(job.id));
 
   return {

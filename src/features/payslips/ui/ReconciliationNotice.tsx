@@ -76,7 +76,7 @@ export function ReconciliationNotice({
     const cause =
       unexplainedPence === null
         ? 'There is no gross or net to check the lines against.'
-        : `The lines come to ${formatPence(unexplainedPence)} less than the total.`;
+        : `The lines come to ${formatPence(Math.abs(unexplainedPence))} ${unexplainedPence > 0 ? 'less' : 'more'} than the total.`;
     return (
       <Notice
         tone="warning"
@@ -90,7 +90,7 @@ export function ReconciliationNotice({
     <Notice
       tone="warning"
       title={`${formatCount(unknownJobIds.length, 'job')} to check`}
-      message="A line has no job yet, or a fee could not be read."
+      message="A line on this or another payslip has no job yet, or a fee could not be read."
     />
   );
 }
