@@ -1,11 +1,14 @@
 import type {JobStatus} from './status';
 
 /** A null amount was not entered, which is different from zero. */
-export interface JobPay {
-  clientName: string;
+export interface JobFees {
   feePence: number | null;
   waitingFeePence: number | null;
   cancellationFeePence: number | null;
+}
+
+export interface JobPay extends JobFees {
+  clientName: string;
 }
 
 /**
@@ -13,7 +16,7 @@ export interface JobPay {
  * cancelled job. Returns null if no applicable amount was entered.
  */
 export function getEarnedPence(
-  job: JobPay & {status: JobStatus},
+  job: JobFees & {status: JobStatus},
 ): number | null {
   const basePence =
     job.status === 'cancelled' ? job.cancellationFeePence : job.feePence;

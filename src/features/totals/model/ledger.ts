@@ -1,4 +1,3 @@
-import {getEarnedPence, type JobPay} from '@/entities/job/model/jobPay';
 import {
   buildWorkDateCondition,
   isPayable,
@@ -8,7 +7,6 @@ import {
 import type {Leg} from '@/entities/leg/model/leg';
 import type {Database} from '@/shared/db/database';
 import type {DateRange} from '@/shared/lib/dateRange';
-import type {Amounts, LegAmount} from './totals';
 
 export type JobIdentity = Pick<
   JobSummary,
@@ -34,25 +32,5 @@ export async function loadLedger(
       [range.start, range.end],
     ),
   ]);
-  return {jobs: jobs.filter(isPayable), legs};
-}
-
-/** The rows of `loadLedger` without their text, which is most of the cost of reading a year. */
-export async function loadAmounts(
-  database: Database,
-  {start, end}: DateRange,
-): Promise<Amounts> {
-  const [rows, legs] = await Promise.all([
-    database.query<JobPay & Pick<JobSummary, 'workDate' | 'status'>>(
-      `SELECT workDate, status, clientName, feePence, waitingFeePence, cancellationFeePence
-        FROM jobs WHERE workDate BETWEEN ? AND ?`,
-      [start, end],
-    ),
-    database.query<LegAmount>(
-      'SELECT date, mode, payer, costPence FROM legs WHERE date BETWEEN ? AND ?',
-      [start, end],
-    ),
-  ]);
-  const jobs = rows.map(row => ({...row, earnedPence: getEarnedPence(row)}));
   return {jobs: jobs.filter(isPayable), legs};
 }

@@ -8,9 +8,9 @@ import {
   isInRange,
 } from '@/shared/lib/dateRange';
 import {addDays} from '@/shared/lib/plainDate';
-import {loadAmounts} from './ledger';
 import {type Period, splitIntoWeeks} from './period';
 import {type Amounts, computeTotals, type Totals} from './totals';
+import {loadWeeklyAmounts} from './weeklyAmounts';
 
 /** A single week is charted after this many earlier ones. */
 const EARLIER_WEEK_COUNT = 4;
@@ -35,7 +35,7 @@ export async function loadPeriodTotals(
           start: addDays(period.start, -EARLIER_WEEK_COUNT * DAYS_PER_WEEK),
         }
       : period;
-  const amounts = await loadAmounts(database, chartRange);
+  const amounts = await loadWeeklyAmounts(database, chartRange);
   return {
     totals: computeTotals({
       jobs: amounts.jobs.filter(job => isInRange(job.workDate, period)),

@@ -8,11 +8,18 @@ import {
 import {groupBy, sumBy} from '@/shared/lib/array';
 import {getKeys} from '@/shared/lib/object';
 
-export type LegAmount = Pick<Leg, 'date' | 'mode' | 'payer' | 'costPence'>;
+interface Aggregate {
+  /** The number of jobs or legs that the amount is the sum of. The default is 1. */
+  rowCount?: number;
+}
+
+type JobAmount = Aggregate & Pick<JobSummary, 'workDate' | 'earnedPence'>;
+export type LegAmount = Aggregate &
+  Pick<Leg, 'date' | 'mode' | 'payer' | 'costPence'>;
 
 /** The payable jobs and the legs of a date range. */
 export interface Amounts {
-  jobs: Pick<JobSummary, 'workDate' | 'earnedPence'>[];
+  jobs: JobAmount[];
   legs: LegAmount[];
 }
 
@@ -38,18 +45,22 @@ export function computeTotals({jobs, legs}: Amounts): Totals {
     company: sumCosts(legsByPayer.get('company')),
   };
   return {
-    jobCount: jobs.length,
-    jobWithoutFeeCount: jobs.filter(job => job.earnedPence === null).length,
+    jobCount: countRows(jobs),
+    jobWithoutFeeCount: countRows(jobs.filter(job => job.earnedPence === null)),
     feePence,
     costPenceByPayer,
     modes: getKeys(LEG_MODE_LABELS).flatMap(mode => {
       const modeLegs = legsByMode.get(mode);
       return modeLegs
-        ? {mode, legCount: modeLegs.length, costPence: sumCosts(modeLegs)}
+        ? {mode, legCount: countRows(modeLegs), costPence: sumCosts(modeLegs)}
         : [];
     }),
     balancePence: feePence - costPenceByPayer.driver,
   };
+}
+
+function countRows(amounts: readonly Aggregate[]): number {
+  return sumBy(amounts, amount => amount.rowCount ?? 1);
 }
 
 function sumCosts(legs: readonly LegAmount[] = []): number {

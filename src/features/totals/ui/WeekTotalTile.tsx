@@ -6,14 +6,14 @@ import {formatPence} from '@/shared/lib/money';
 import {formatCount} from '@/shared/lib/text';
 import {useToday} from '@/shared/lib/useNow';
 import {FigureTile} from '@/shared/ui/FigureTile';
-import {loadAmounts} from '../model/ledger';
 import {computeTotals} from '../model/totals';
+import {loadWeeklyAmounts} from '../model/weeklyAmounts';
 
 export function WeekTotalTile(): ReactElement {
   const navigation = useNavigation();
   const week = getWeekRange(useToday());
   const {data: totals} = useDatabaseQuery(['weekTotals', week], database =>
-    loadAmounts(database, week).then(computeTotals),
+    loadWeeklyAmounts(database, week).then(computeTotals),
   );
   return (
     <FigureTile
