@@ -26,8 +26,8 @@ test('Saved Locations are listed before the server’s suggestions', async ({
   await phone.fillFields({'Pickup address': 'compound'});
 
   await expect(phone.getSection('Pickup').getByText(/, Leeds, /)).toHaveText([
-    /LS12 6HW/,
-    /LS19 7ZZ/,
+    /LS12\s6HW/,
+    /LS19\s7ZZ/,
   ]);
   await expectAccessibleScreen(phone, 'address-autocomplete');
 });

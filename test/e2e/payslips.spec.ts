@@ -69,7 +69,7 @@ for (const [fileName, createStatement] of Object.entries(STATEMENT_FACTORIES)) {
     await expect(phone.getField('Net')).toHaveValue('309.00');
     await phone.tapButton('Confirm');
     await phone.expectScreen('14 – 20 Dec 2026');
-    await expect(phone.getButton(/ Paid$/)).toHaveCount(3);
+    await expect(phone.getButton(/ Paid J\d+/)).toHaveCount(3);
     await expect(phone.getText('£58.00 short')).toBeVisible();
     await expect(phone.getText('J1003 is not on this payslip.')).toBeVisible();
   });
@@ -89,7 +89,7 @@ test('a line that fits two jobs asks which one it pays', async ({phone}) => {
   await importFile(phone, 'statement.pdf', await createSamplePdf([rows]));
   await expectAccessibleScreen(phone, 'payslip-editor');
   await phone.tapButton('Confirm');
-  await expect(phone.getButton(/ Unknown$/)).toHaveCount(2);
+  await expect(phone.getButton(/ Unknown J\d+/)).toHaveCount(2);
   await expectAccessibleScreen(phone, 'payslip-unresolved');
 
   await phone.tapButton(/£60.00/, phone.getSection('Which job is this?'));
@@ -97,10 +97,8 @@ test('a line that fits two jobs asks which one it pays', async ({phone}) => {
   await expectAccessibleScreen(phone, 'payslip-line');
   await phone.tapButton('Save');
 
-  await expect(
-    phone.getButton(/£60.00 of £62.50 J1002.* Short$/),
-  ).toBeVisible();
-  await expect(phone.getButton(/J1001.* Not listed$/)).toBeVisible();
+  await expect(phone.getButton(/£60.00 of £62.50 Short J1002/)).toBeVisible();
+  await expect(phone.getButton(/Not listed J1001/)).toBeVisible();
 });
 
 test('an encrypted PDF takes typed figures and manual links', async ({
@@ -146,7 +144,7 @@ test.describe('with sample payslips', () => {
 
     await phone.tapButton(/^Not paid yet/);
 
-    await expect(phone.getButton(/J1052.* Not listed$/)).toBeVisible();
+    await expect(phone.getButton(/Not listed J1052/)).toBeVisible();
     await expectAccessibleScreen(phone, 'unpaid-jobs');
   });
 
@@ -169,12 +167,12 @@ test.describe('with sample payslips', () => {
 
   test('an unlinked job is no longer paid', async ({phone}) => {
     await phone.tapButton(/ short$/);
-    await phone.tapButton(/J1050.* Paid$/);
+    await phone.tapButton(/Paid J1050/);
     await expectAccessibleScreen(phone, 'payment-sheet');
 
     await phone.tapButton('Unlink from this payslip');
 
-    await expect(phone.getButton(/J1050.* Not listed$/)).toBeVisible();
+    await expect(phone.getButton(/Not listed J1050/)).toBeVisible();
   });
 
   test('a second payslip for a period gets a warning', async ({phone}) => {

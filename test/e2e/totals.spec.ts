@@ -8,7 +8,7 @@ import {expectAccessibleScreen} from './support/screenAudit';
 test('the CSV has the totals of the period on screen', async ({phone}) => {
   await phone.launchWithSampleLog({jobCount: 500});
   await phone.openTab('Payslips');
-  await phone.tapButton(/^This week/);
+  await phone.tapButton(/^Totals/);
   await phone.tapButton('Previous period');
   await expect(phone.getText('11 – 17 Jan 2027')).toBeVisible();
   await expectAccessibleScreen(phone, 'totals-week');
@@ -53,7 +53,7 @@ test('a fare from page 2 of a PDF e-ticket is claimed with its receipt', async (
   await phone.tapButton('Save');
   await phone.tapButton('Back');
   await phone.openTab('Payslips');
-  await phone.tapButton(/^This week/);
+  await phone.tapButton(/^Totals/);
 
   const pdf = await downloadPdf(phone, 'Expenses claim');
 

@@ -8,7 +8,7 @@ import {Text} from '@/components/ui/Text';
 import {useScaledSize} from '@/components/ui/theme/useScaledSize';
 import type {LabeledAction} from './labeledAction';
 
-const MIN_WIDTH = 140;
+const MIN_WIDTH = 136;
 
 interface FigureTileProps extends LabeledAction {
   /** Undefined until it has loaded. */

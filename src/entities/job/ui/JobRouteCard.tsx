@@ -5,8 +5,9 @@ import type {ReactElement} from 'react';
 import {Card} from '@/components/ui/Card';
 import {Divider} from '@/components/ui/Divider';
 import {IconButton} from '@/components/ui/IconButton';
-import {type Address, summarizeAddress} from '@/entities/address/model/address';
+import type {Address} from '@/entities/address/model/address';
 import {openDirections} from '@/entities/address/model/directions';
+import {AddressRow} from '@/entities/address/ui/AddressRow';
 import {ListRow} from '@/shared/ui/ListRow';
 import {useAction} from '@/shared/ui/useAction';
 import {type Job, type Stop, STOP_LABELS} from '../model/job';
@@ -53,13 +54,11 @@ function StopRow({stop, address, onAddAddress}: StopRowProps): ReactElement {
       />
     );
   }
-  const {title, subtitle} = summarizeAddress(address);
-
   return (
-    <ListRow
+    <AddressRow
       icon={STOP_ICONS[stop]}
-      title={title}
-      subtitle={subtitle || STOP_LABELS[stop]}
+      address={address}
+      fallbackSubtitle={STOP_LABELS[stop]}
       trailing={
         <IconButton
           icon={Navigation}

@@ -25,32 +25,37 @@ export function ReportExportSheet({
   if (state.status === 'idle') {
     return null;
   }
-  return (
-    <Sheet title="Export PDF" isPersistent onClose={close}>
-      {state.status === 'printing' && (
-        <PrintingStatus progress={state.progress} />
-      )}
-      {state.status === 'ready' && (
-        <>
-          <FileSummary file={state.file} />
-          <Button
-            label="Share"
-            icon={Share2}
-            onPress={() => shareFile(state.file)}
-          />
-        </>
-      )}
-      {state.status === 'failed' && (
-        <>
-          <Notice tone="danger" message={state.message} />
-          <Button label="Try again" onPress={start} />
-        </>
-      )}
+  const footer = (
+    <>
       <Button
         label={state.status === 'ready' ? 'Done' : 'Cancel'}
         variant="tinted"
+        className="grow"
         onPress={close}
       />
+      {state.status === 'ready' && (
+        <Button
+          label="Share"
+          icon={Share2}
+          className="grow-[3]"
+          onPress={() => shareFile(state.file)}
+        />
+      )}
+      {state.status === 'failed' && (
+        <Button label="Try again" className="grow-[3]" onPress={start} />
+      )}
+    </>
+  );
+
+  return (
+    <Sheet title="Export PDF" footer={footer} isPersistent onClose={close}>
+      {state.status === 'printing' && (
+        <PrintingStatus progress={state.progress} />
+      )}
+      {state.status === 'ready' && <FileSummary file={state.file} />}
+      {state.status === 'failed' && (
+        <Notice tone="danger" message={state.message} />
+      )}
     </Sheet>
   );
 }
@@ -72,7 +77,7 @@ function PrintingStatus({
         // The extra step is the last batch, which is printed after its pages are counted.
         fraction={progress ? progress.pageNumber / (progress.pageCount + 1) : 0}
       />
-      <Text variant="caption" color="muted" className="mb-2">
+      <Text variant="caption" color="muted">
         Keep Platebook open until it finishes.
       </Text>
     </>

@@ -64,7 +64,7 @@ function describeCheckFailure(error: Error): {title: string; message: string} {
     case 'offline':
       return {
         title: 'Check needs signal',
-        message: 'The job saves without it. Check again when you have signal.',
+        message: 'Carry on without it, and check again when you have signal.',
       };
     case 'notFound':
       return {

@@ -3,10 +3,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
-import {
-  formatAddress,
-  summarizeAddress,
-} from '@/entities/address/model/address';
+import {formatAddress} from '@/entities/address/model/address';
+import {AddressRow} from '@/entities/address/ui/AddressRow';
 import {type Stop, STOP_LABELS} from '@/entities/job/model/job';
 import {describeFailure} from '@/shared/lib/errors';
 import {TextField} from '@/shared/ui/form/TextField';
@@ -53,10 +51,10 @@ export function AddressField({
         onBlur={lookup.cancelScheduledSearch}
       />
       {suggestions.map(address => (
-        <ListRow
+        <AddressRow
           key={formatAddress(address)}
           icon={address.savedLocationId ? Bookmark : MapPin}
-          {...summarizeAddress(address)}
+          address={address}
           onPress={() => selectAddress(form, stop, address)}
         />
       ))}

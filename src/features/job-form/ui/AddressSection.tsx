@@ -3,13 +3,12 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {Button} from '@/components/ui/Button';
-import {summarizeAddress} from '@/entities/address/model/address';
 import {getLocationAddress} from '@/entities/address/model/savedLocation';
+import {AddressRow} from '@/entities/address/ui/AddressRow';
 import {type Stop, STOP_LABELS} from '@/entities/job/model/job';
 import {useAutofillWarning} from '@/entities/reading/model/autofill';
 import {ChipRow} from '@/shared/ui/ChipRow';
 import {Field} from '@/shared/ui/form/Field';
-import {ListRow} from '@/shared/ui/ListRow';
 import {Section} from '@/shared/ui/Section';
 import {editAddress, selectAddress} from '../model/addressInput';
 import type {JobForm} from '../model/jobFormValues';
@@ -50,7 +49,7 @@ export function AddressSection({
           />
         }>
         <Field warning={warning}>
-          <ListRow {...summarizeAddress(selectedAddress)} />
+          <AddressRow address={selectedAddress} />
         </Field>
         <SaveLocationButton form={form} stop={stop} />
       </Section>

@@ -17,6 +17,7 @@ export function IdentifiersCard({form}: {form: JobForm}): ReactElement {
           name="jobNumber"
           nextName="authCode"
           label="Job number"
+          placeholder="Required"
           keyboard="code"
         />
         <AutofillTextField

@@ -34,18 +34,18 @@ export function JobRow({job}: {job: Job}): ReactElement {
       onPress={() => navigation.navigate('JobDetail', {jobId: job.id})}>
       <Card className="gap-2">
         <View className="flex-row flex-wrap items-center gap-2">
-          <Plate vehicle={job} />
-          {warnings.map(({subject, tone}) => (
-            <Badge
-              key={subject}
-              label={subject}
-              tone={tone}
-              icon={TONE_ICONS[tone]}
-            />
-          ))}
-          <View className="ml-auto">
-            <StatusBadge status={job.status} />
+          <View className="shrink grow flex-row flex-wrap items-center gap-2">
+            <Plate vehicle={job} />
+            {warnings.map(({subject, tone}) => (
+              <Badge
+                key={subject}
+                label={subject}
+                tone={tone}
+                icon={TONE_ICONS[tone]}
+              />
+            ))}
           </View>
+          <StatusBadge status={job.status} />
         </View>
         {(job.pickup || job.dropoff) && (
           <View className="flex-row flex-wrap items-center gap-x-2">

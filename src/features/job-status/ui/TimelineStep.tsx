@@ -16,7 +16,9 @@ import {TimestampSheet} from '@/shared/ui/TimestampSheet';
 import {useDisclosure} from '@/shared/ui/useDisclosure';
 import {useCorrectStatusTime} from '../model/useCorrectStatusTime';
 
-const MIN_STEP_WIDTH = 72;
+const MIN_STEP_WIDTH = 61;
+/** Shrinks a word that is wider than its step, which would otherwise break. */
+const SINGLE_LINE_PROPS = {numberOfLines: 1, adjustsFontSizeToFit: true};
 
 interface TimelineStepProps {
   job: Job;
@@ -42,7 +44,7 @@ export function TimelineStep({
     return (
       <View className="grow" style={{flexBasis}}>
         <View className="mb-1.5 h-1.5 rounded-full bg-neutral-tint" />
-        <Text variant="label" color="muted">
+        <Text variant="label" color="muted" {...SINGLE_LINE_PROPS}>
           {label}
         </Text>
       </View>
@@ -59,12 +61,14 @@ export function TimelineStep({
         <View
           className={`mb-1.5 h-1.5 rounded-full ${status === 'cancelled' ? 'bg-muted' : 'bg-success-solid'}`}
         />
-        <Text variant="label">{label}</Text>
+        <Text variant="label" {...SINGLE_LINE_PROPS}>
+          {label}
+        </Text>
         <Text variant="caption" color="primary">
           {timeText}
         </Text>
         {time.isCorrected && (
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" {...SINGLE_LINE_PROPS}>
             Corrected
           </Text>
         )}

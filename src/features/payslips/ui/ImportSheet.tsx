@@ -15,7 +15,17 @@ export function ImportSheet({
   onCancel,
 }: ImportSheetProps): ReactElement {
   return (
-    <Sheet title="Import Payslip" onClose={onCancel}>
+    <Sheet
+      title="Import Payslip"
+      footer={
+        <Button
+          label="Cancel"
+          variant="tinted"
+          className="grow"
+          onPress={onCancel}
+        />
+      }
+      onClose={onCancel}>
       <Text variant="item">
         {pageCount > 1
           ? `Reading page ${pageNumber} of ${pageCount}`
@@ -25,10 +35,9 @@ export function ImportSheet({
         label="Import progress"
         fraction={pageNumber / (pageCount + 1)}
       />
-      <Text variant="caption" color="muted" className="mb-2">
+      <Text variant="caption" color="muted">
         It is read on this phone, and needs no signal.
       </Text>
-      <Button label="Cancel" variant="tinted" onPress={onCancel} />
     </Sheet>
   );
 }

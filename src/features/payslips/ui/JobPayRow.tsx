@@ -7,7 +7,7 @@ import {Plate} from '@/entities/vehicle/ui/Plate';
 import {formatOptionalPence} from '@/shared/lib/money';
 import {formatShortDate, type PlainDate} from '@/shared/lib/plainDate';
 
-const MIN_TEXT_WIDTH = 100;
+const MIN_TEXT_WIDTH = 130;
 
 interface JobPayRowProps {
   job: JobSummary;
@@ -29,14 +29,16 @@ export function JobPayRow({
     <View className="min-h-12 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1">
       <Plate vehicle={job} size="small" />
       <View className="shrink grow" style={{flexBasis}}>
-        <Text variant="heading">
-          {title || formatOptionalPence(job.earnedPence) || 'No fee logged'}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="heading" className="shrink">
+            {title || formatOptionalPence(job.earnedPence) || 'No fee logged'}
+          </Text>
+          {trailing}
+        </View>
         <Text
           variant="caption"
           color="muted">{`${job.jobNumber} · ${formatShortDate(job.workDate, referenceDate)}`}</Text>
       </View>
-      {trailing}
     </View>
   );
 }

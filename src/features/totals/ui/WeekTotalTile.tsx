@@ -17,12 +17,12 @@ export function WeekTotalTile(): ReactElement {
   );
   return (
     <FigureTile
-      label="This week’s totals"
+      label="Totals"
       figure={totals && formatPence(totals.balancePence)}
       caption={
         totals
-          ? `${formatCount(totals.jobCount, 'job')}, after travel`
-          : 'Totals'
+          ? `${formatCount(totals.jobCount, 'job')} this week, after travel`
+          : 'This week, after travel'
       }
       onPress={() => navigation.navigate('Totals')}
     />

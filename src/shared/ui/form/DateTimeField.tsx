@@ -60,7 +60,7 @@ export function DateTimeField({
         className={`flex-row items-center rounded-xl border bg-surface ${error ? 'border-danger' : 'border-outline'}`}>
         <Pressable
           aria-label={`${label}: ${displayText}`}
-          className="min-h-12 flex-1 flex-row items-center gap-2 px-3 py-2"
+          className="min-h-12 flex-1 flex-row items-center gap-2 py-2 pl-3 pr-1"
           onPress={() => {
             Keyboard.dismiss();
             picker.open();
