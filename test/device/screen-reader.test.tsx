@@ -23,7 +23,7 @@ test('VoiceOver announces a field’s error', async () => {
 test('a sheet confines VoiceOver', async () => {
   await pressButton('Speak');
 
-  expect(await screen.findByLabelText('Speak a job')).toHaveProp(
+  expect(await screen.findByLabelText('Speak a Job')).toHaveProp(
     'accessibilityViewIsModal',
     true,
   );
