@@ -1,8 +1,8 @@
 import {type ReactElement, useEffect, useState} from 'react';
 import {View} from 'react-native';
-import {Button} from '@/components/ui/Button';
 import type {Stop} from '@/entities/job/model/job';
 import {DiscardGuard} from '@/shared/ui/form/DiscardGuard';
+import {SaveButton} from '@/shared/ui/form/SaveButton';
 import {ScrollBody} from '@/shared/ui/ScrollBody';
 import {
   createInitialSnapshot,
@@ -46,15 +46,7 @@ export function JobFormBody({
   }, [form, focusedField]);
 
   return (
-    <ScrollBody
-      footer={
-        <Button
-          label="Save"
-          className="flex-1"
-          isBusy={save.isRunning}
-          onPress={save.run}
-        />
-      }>
+    <ScrollBody footer={<SaveButton action={save} />}>
       {!recentValues.lastJob && <RestoreLink />}
       <View className="flex-row flex-wrap gap-2">
         <ScanJobSheetButton />

@@ -12,10 +12,11 @@ import {
 } from '@/entities/leg/model/leg';
 import {LEG_MODE_ICONS} from '@/entities/leg/ui/legModeIcons';
 import {useSetting} from '@/entities/settings/model/settings';
-import {ChoiceField} from '@/shared/ui/form/ChoiceField';
+import {ControlledChoiceField} from '@/shared/ui/form/ControlledChoiceField';
 import {DateTimeField} from '@/shared/ui/form/DateTimeField';
 import {DiscardGuard} from '@/shared/ui/form/DiscardGuard';
 import {FieldRow} from '@/shared/ui/form/FieldRow';
+import {SaveButton} from '@/shared/ui/form/SaveButton';
 import {TextField} from '@/shared/ui/form/TextField';
 import {ScrollBody} from '@/shared/ui/ScrollBody';
 import {useLegEditor} from '../model/useLegEditor';
@@ -39,32 +40,18 @@ export function LegEditorBody({
     useSetting('distanceUnit') === 'mi' ? 'Distance (miles)' : 'Distance (km)';
 
   return (
-    <ScrollBody
-      footer={
-        <Button
-          label="Save"
-          className="flex-1"
-          isBusy={save.isRunning}
-          onPress={save.run}
-        />
-      }>
+    <ScrollBody footer={<SaveButton action={save} />}>
       <View className="flex-row flex-wrap gap-2">
         <ReceiptField form={form} />
         <SpeakLegButton form={form} />
       </View>
       <Card className="gap-3">
-        <Controller
-          control={form.control}
+        <ControlledChoiceField
+          form={form}
           name="mode"
-          render={({field}) => (
-            <ChoiceField
-              label="Mode"
-              optionLabels={LEG_MODE_LABELS}
-              optionIcons={LEG_MODE_ICONS}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
+          label="Mode"
+          optionLabels={LEG_MODE_LABELS}
+          optionIcons={LEG_MODE_ICONS}
         />
         <FieldRow>
           <TextField
@@ -92,17 +79,11 @@ export function LegEditorBody({
             keyboard="decimal"
           />
         </FieldRow>
-        <Controller
-          control={form.control}
+        <ControlledChoiceField
+          form={form}
           name="payer"
-          render={({field}) => (
-            <ChoiceField
-              label="Who pays"
-              optionLabels={LEG_PAYER_LABELS}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
+          label="Who pays"
+          optionLabels={LEG_PAYER_LABELS}
         />
       </Card>
       <Card className="gap-3">

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {Controller} from 'react-hook-form';
-import {Button} from '@/components/ui/Button';
 import {Text} from '@/components/ui/Text';
 import type {ScreenProps} from '@/shared/lib/navigation';
 import {DiscardGuard} from '@/shared/ui/form/DiscardGuard';
 import {MoneyField} from '@/shared/ui/form/MoneyField';
+import {SaveButton} from '@/shared/ui/form/SaveButton';
 import {Screen} from '@/shared/ui/Screen';
 import {ScrollBody} from '@/shared/ui/ScrollBody';
 import {Section} from '@/shared/ui/Section';
@@ -23,15 +23,7 @@ export function PayslipLineScreen(
       title="Payslip Line"
       dismissButton="close"
       headerActions={<DocumentButton payslip={payslip} />}>
-      <ScrollBody
-        footer={
-          <Button
-            label="Save"
-            className="flex-1"
-            isBusy={save.isRunning}
-            onPress={save.run}
-          />
-        }>
+      <ScrollBody footer={<SaveButton action={save} />}>
         <Section title={isManual ? 'Linked by you' : 'On the payslip'}>
           <Text color="muted">
             {isManual

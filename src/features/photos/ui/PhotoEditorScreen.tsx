@@ -1,6 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
-import {Controller} from 'react-hook-form';
 import {View} from 'react-native';
 import {Button} from '@/components/ui/Button';
 import {Card} from '@/components/ui/Card';
@@ -11,8 +10,9 @@ import {
   PHOTO_CATEGORY_LABELS,
 } from '@/entities/photo/model/photo';
 import type {ScreenProps} from '@/shared/lib/navigation';
-import {ChoiceField} from '@/shared/ui/form/ChoiceField';
+import {ControlledChoiceField} from '@/shared/ui/form/ControlledChoiceField';
 import {DiscardGuard} from '@/shared/ui/form/DiscardGuard';
+import {SaveButton} from '@/shared/ui/form/SaveButton';
 import {Screen} from '@/shared/ui/Screen';
 import {ScrollBody} from '@/shared/ui/ScrollBody';
 import {Thumbnail} from '@/shared/ui/Thumbnail';
@@ -26,15 +26,7 @@ export function PhotoEditorScreen({
 
   return (
     <Screen title="Edit Photo" dismissButton="close">
-      <ScrollBody
-        footer={
-          <Button
-            label="Save"
-            className="flex-1"
-            isBusy={save.isRunning}
-            onPress={save.run}
-          />
-        }>
+      <ScrollBody footer={<SaveButton action={save} />}>
         <Card className="gap-3">
           <View className="items-center gap-2">
             <Thumbnail filePath={photo.filePath} className="h-36 w-48" />
@@ -49,17 +41,11 @@ export function PhotoEditorScreen({
             kind="notes"
             multiline
           />
-          <Controller
-            control={editor.form.control}
+          <ControlledChoiceField
+            form={editor.form}
             name="category"
-            render={({field}) => (
-              <ChoiceField
-                label="Category"
-                optionLabels={PHOTO_CATEGORY_LABELS}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            )}
+            label="Category"
+            optionLabels={PHOTO_CATEGORY_LABELS}
           />
         </Card>
         <Button

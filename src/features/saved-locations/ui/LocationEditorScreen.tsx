@@ -1,14 +1,14 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
-import {Controller} from 'react-hook-form';
 import {Button} from '@/components/ui/Button';
 import {Card} from '@/components/ui/Card';
 import {LOCATION_TYPE_LABELS} from '@/entities/address/model/savedLocation';
 import {LOCATION_TYPE_ICONS} from '@/entities/address/ui/locationTypeIcons';
 import type {ScreenProps} from '@/shared/lib/navigation';
-import {ChoiceField} from '@/shared/ui/form/ChoiceField';
+import {ControlledChoiceField} from '@/shared/ui/form/ControlledChoiceField';
 import {DiscardGuard} from '@/shared/ui/form/DiscardGuard';
 import {FieldRow} from '@/shared/ui/form/FieldRow';
+import {SaveButton} from '@/shared/ui/form/SaveButton';
 import {TextField} from '@/shared/ui/form/TextField';
 import {Screen} from '@/shared/ui/Screen';
 import {ScrollBody} from '@/shared/ui/ScrollBody';
@@ -25,15 +25,7 @@ export function LocationEditorScreen(
     <Screen
       title={location ? 'Edit Location' : 'New Location'}
       dismissButton="close">
-      <ScrollBody
-        footer={
-          <Button
-            label="Save"
-            className="flex-1"
-            isBusy={save.isRunning}
-            onPress={save.run}
-          />
-        }>
+      <ScrollBody footer={<SaveButton action={save} />}>
         <Card className="gap-3">
           <TextField
             form={form}
@@ -43,18 +35,12 @@ export function LocationEditorScreen(
             keyboard="name"
             autoFocus={form.getValues('name') === ''}
           />
-          <Controller
-            control={form.control}
+          <ControlledChoiceField
+            form={form}
             name="type"
-            render={({field}) => (
-              <ChoiceField
-                label="Type"
-                optionLabels={LOCATION_TYPE_LABELS}
-                optionIcons={LOCATION_TYPE_ICONS}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            )}
+            label="Type"
+            optionLabels={LOCATION_TYPE_LABELS}
+            optionIcons={LOCATION_TYPE_ICONS}
           />
         </Card>
         <Card className="gap-3">
