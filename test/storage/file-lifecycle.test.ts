@@ -1,7 +1,7 @@
 import {existsSync} from 'node:fs';
 import {switchToNewDatabase} from '@/app/startup/databaseName';
 import {openLogbook} from '@/app/startup/openLogbook';
-import {deleteJob} from '@/entities/job/model/jobRepository';
+import {deleteJob, findJob} from '@/entities/job/model/jobRepository';
 import {updateLeg} from '@/entities/leg/model/legRepository';
 import {buildLegDetails, insertJob, insertLeg, NOW} from '../support/builders';
 import {openTestLogbook} from '../support/testDevice';
@@ -87,4 +87,14 @@ test('a file that is discarded while its row is being saved is kept', async () =
   ]);
 
   expect(await existsAfterCleanup()).toBe(true);
+});
+
+test('a log with a pending file opens on a full disk', async () => {
+  const {services, conditions, job} = await openLogWithReservedFile();
+  jest.spyOn(console, 'warn').mockImplementation();
+  conditions.setState({isDiskFull: true});
+
+  const {database} = await openLogbook(services);
+
+  expect(await findJob(database, job.id)).toEqual(job);
 });

@@ -48,9 +48,9 @@ export async function openFileStore(
     ),
   );
   // A failure, such as a full disk, must not stop the log from opening. The next launch retries.
-  await database
-    .writeSilently([{sql: "UPDATE unreferencedFiles SET state = 'released'"}])
-    .catch(error => console.warn('Releasing pending files failed', error));
+  await releasePendingFiles(database).catch(error =>
+    console.warn('Releasing pending files failed', error),
+  );
 
   function getAbsolutePath(storedPath: string): string {
     return `${fileDirectory}/${storedPath}`;
@@ -117,4 +117,16 @@ export async function openFileStore(
       `${temporaryDirectory}/${createUuid()}.${extension}`,
     getTemporaryPath: fileName => `${temporaryDirectory}/${fileName}`,
   };
+}
+
+/** Files that are pending at launch will never get a row. A normal launch has none, and writes nothing. */
+async function releasePendingFiles(database: Database): Promise<void> {
+  const rows = await database.query(
+    "SELECT 1 FROM unreferencedFiles WHERE state = 'pending' LIMIT 1",
+  );
+  if (rows.length > 0) {
+    await database.writeSilently([
+      {sql: "UPDATE unreferencedFiles SET state = 'released'"},
+    ]);
+  }
 }
