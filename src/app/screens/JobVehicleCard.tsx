@@ -7,7 +7,7 @@ import {
   isJobFinished,
   type Job,
 } from '@/entities/job/model/job';
-import {StatusBadge} from '@/entities/job/ui/StatusBadge';
+import {JobStatusBadge} from '@/entities/job/ui/JobStatusBadge';
 import {describeVehicle} from '@/entities/vehicle/model/vehicle';
 import {CheckSummary} from '@/entities/vehicle/ui/CheckSummary';
 import {Plate} from '@/entities/vehicle/ui/Plate';
@@ -25,7 +25,7 @@ export function JobVehicleCard({job}: {job: Job}): ReactElement {
     <Card role="group" aria-label="Vehicle" className="gap-3">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Plate vehicle={job} size="large" />
-        <StatusBadge status={job.status} />
+        <JobStatusBadge status={job.status} />
       </View>
       {description !== '' && <Text>{description}</Text>}
       {job.vehicleCheck && (

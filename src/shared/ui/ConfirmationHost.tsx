@@ -15,23 +15,23 @@ export function ConfirmationHost(): ReactElement | null {
     confirmLabel,
     cancelLabel = 'Cancel',
     isDestructive,
-    respond,
+    resolveRequest,
   } = request;
 
   return (
-    <Sheet key={title} title={title} onClose={() => respond(false)}>
+    <Sheet key={title} title={title} onClose={() => resolveRequest(false)}>
       <Text color="muted" className="mb-2">
         {message}
       </Text>
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
-        onPress={() => respond(true)}
+        onPress={() => resolveRequest(true)}
       />
       <Button
         label={cancelLabel}
         variant="tinted"
-        onPress={() => respond(false)}
+        onPress={() => resolveRequest(false)}
       />
     </Sheet>
   );

@@ -9,7 +9,7 @@ interface ConfirmationOptions {
 }
 
 interface ConfirmationRequest extends ConfirmationOptions {
-  respond(isConfirmed: boolean): void;
+  resolveRequest(isConfirmed: boolean): void;
 }
 
 export const useConfirmationStore = create<{
@@ -20,12 +20,12 @@ export const useConfirmationStore = create<{
 export function requestConfirmation(
   options: ConfirmationOptions,
 ): Promise<boolean> {
-  useConfirmationStore.getState().request?.respond(false);
+  useConfirmationStore.getState().request?.resolveRequest(false);
   return new Promise(resolve => {
-    function respond(isConfirmed: boolean): void {
+    function resolveRequest(isConfirmed: boolean): void {
       useConfirmationStore.setState({request: null});
       resolve(isConfirmed);
     }
-    useConfirmationStore.setState({request: {...options, respond}});
+    useConfirmationStore.setState({request: {...options, resolveRequest}});
   });
 }

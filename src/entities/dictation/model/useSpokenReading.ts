@@ -11,7 +11,7 @@ interface SpokenResult {
 export interface SpokenReading extends SpokenResult {
   dictation: Dictation;
   /** Starts a dictation whose fields are added to `baseReading`, or replace those in it. */
-  listen(baseReading: Reading): void;
+  startListening(baseReading: Reading): void;
 }
 
 export function useSpokenReading(
@@ -23,7 +23,7 @@ export function useSpokenReading(
     reading: {},
   });
 
-  function listen(baseReading: Reading): void {
+  function startListening(baseReading: Reading): void {
     setResult({transcript: '', reading: baseReading});
     dictation.start(transcript =>
       setResult({
@@ -33,5 +33,5 @@ export function useSpokenReading(
     );
   }
 
-  return {...result, dictation, listen};
+  return {...result, dictation, startListening};
 }

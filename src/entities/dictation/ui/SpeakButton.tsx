@@ -21,7 +21,7 @@ export function SpeakButton({
   const spokenReading = useSpokenReading(readTranscript);
 
   function openSheet(): void {
-    spokenReading.listen({});
+    spokenReading.startListening({});
     sheet.open();
   }
 

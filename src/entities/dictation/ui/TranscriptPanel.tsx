@@ -17,7 +17,7 @@ interface TranscriptPanelProps {
 
 /** The latest words heard, with the button that stops or restarts the microphone. */
 export function TranscriptPanel({
-  spokenReading: {dictation, transcript, reading, listen},
+  spokenReading: {dictation, transcript, reading, startListening},
   example,
 }: TranscriptPanelProps): ReactElement {
   const hasTranscript = transcript !== '';
@@ -38,7 +38,7 @@ export function TranscriptPanel({
               variant="link"
               icon={Mic}
               label={hasTranscript ? 'Say more' : 'Try again'}
-              onPress={() => listen(reading)}
+              onPress={() => startListening(reading)}
             />
           </>
         ) : (

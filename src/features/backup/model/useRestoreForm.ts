@@ -27,7 +27,7 @@ export function useRestoreForm(
   ) => Promise<void>,
 ): RestoreForm {
   const {context} = useBackupManager();
-  const {form, submit} = useEditorForm(schema, {code: ''});
+  const {form, submitForm} = useEditorForm(schema, {code: ''});
   const task = useBackupTask('The backup was not restored.');
 
   useEffect(() => {
@@ -42,7 +42,7 @@ export function useRestoreForm(
     form,
     task,
     submitCode: location =>
-      submit(({code}) =>
+      submitForm(({code}) =>
         task.run(async controls => {
           try {
             await restore(location, parseRestoreCode(code), controls);

@@ -36,7 +36,7 @@ export function useReadingsForm({evidence, stop}: RecordProps): {
     odometerMiles: (text: string) => parseOdometer(text, unit),
     chargePercent: parseChargePercent,
   };
-  const {form, submit} = useEditorForm(
+  const {form, submitForm} = useEditorForm(
     object({
       odometerMiles: createParsedTextSchema(parsers.odometerMiles),
       chargePercent: createParsedTextSchema(parsers.chargePercent),
@@ -82,7 +82,7 @@ export function useReadingsForm({evidence, stop}: RecordProps): {
     }
   }
 
-  return {form, openSignature: () => submit(confirmReadings)};
+  return {form, openSignature: () => submitForm(confirmReadings)};
 }
 
 function getReadingValues(

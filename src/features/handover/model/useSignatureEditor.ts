@@ -110,7 +110,7 @@ export function useSignatureEditor({
   return {
     editor,
     save: useAction(
-      () => editor.submit(saveSignature),
+      () => editor.submitForm(saveSignature),
       'The signature was not saved.',
     ),
     saveNobodyAvailable: useAction(saveNobodyAvailable, 'That was not saved.'),

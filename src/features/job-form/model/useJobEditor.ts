@@ -75,7 +75,7 @@ export function useJobEditor(snapshot: JobFormSnapshot): JobEditor {
   }
 
   const save = useAction(
-    () => editor.submit(saveJob),
+    () => editor.submitForm(saveJob),
     'The job was not saved.',
   );
 

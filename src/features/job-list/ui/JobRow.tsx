@@ -13,7 +13,7 @@ import {
   getWorkDate,
   type Job,
 } from '@/entities/job/model/job';
-import {StatusBadge} from '@/entities/job/ui/StatusBadge';
+import {JobStatusBadge} from '@/entities/job/ui/JobStatusBadge';
 import {getCheckBadges} from '@/entities/vehicle/model/checkBadges';
 import {Plate} from '@/entities/vehicle/ui/Plate';
 import {formatRelativeDate} from '@/shared/lib/plainDate';
@@ -45,7 +45,7 @@ export function JobRow({job}: {job: Job}): ReactElement {
               />
             ))}
           </View>
-          <StatusBadge status={job.status} />
+          <JobStatusBadge status={job.status} />
         </View>
         {(job.pickup || job.dropoff) && (
           <View className="flex-row flex-wrap items-center gap-x-2">

@@ -68,7 +68,7 @@ export function useLegEditor(initialDetails: LegDetails): LegEditor {
 
   return {
     editor,
-    save: useAction(() => editor.submit(saveLeg), 'The leg was not saved.'),
+    save: useAction(() => editor.submitForm(saveLeg), 'The leg was not saved.'),
     remove: useAction(removeLeg, 'The leg was not deleted.'),
   };
 }

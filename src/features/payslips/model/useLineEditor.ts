@@ -42,6 +42,9 @@ export function useLineEditor({
 
   return {
     editor,
-    save: useAction(() => editor.submit(saveLine), 'The line was not saved.'),
+    save: useAction(
+      () => editor.submitForm(saveLine),
+      'The line was not saved.',
+    ),
   };
 }

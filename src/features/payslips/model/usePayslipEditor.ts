@@ -54,7 +54,7 @@ export function usePayslipEditor({
   return {
     editor,
     save: useAction(
-      () => editor.submit(saveFigures),
+      () => editor.submitForm(saveFigures),
       'The payslip was not saved.',
     ),
     remove: useAction(removePayslip, 'The payslip was not deleted.'),

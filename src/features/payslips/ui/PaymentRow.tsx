@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {Badge} from '@/components/ui/Badge';
 import type {Tone} from '@/components/ui/theme/tokens';
-import {StatusBadge} from '@/entities/job/ui/StatusBadge';
+import {JobStatusBadge} from '@/entities/job/ui/JobStatusBadge';
 import type {JobPayment, PayStatus} from '@/entities/payslip/model/jobPayment';
 import type {ConfirmedPayslip} from '@/entities/payslip/model/payslip';
 import {formatPence} from '@/shared/lib/money';
@@ -32,7 +32,7 @@ export function PaymentRow({payslip, payment}: PaymentProps): ReactElement {
       title={describePaidAmount(payment)}
       trailing={
         status === 'notOwed' ? (
-          <StatusBadge status={job.status} />
+          <JobStatusBadge status={job.status} />
         ) : (
           <Badge {...PAY_BADGES[status]} />
         )

@@ -75,7 +75,7 @@ export function usePhotoEditor({
   return {
     editor,
     save: useAction(
-      () => editor.submit(savePhoto),
+      () => editor.submitForm(savePhoto),
       'The photo was not changed.',
     ),
     remove: useAction(removePhoto, 'The photo was not deleted.'),

@@ -75,7 +75,7 @@ export function useLocationEditor({
   return {
     editor,
     save: useAction(
-      () => editor.submit(saveLocation),
+      () => editor.submitForm(saveLocation),
       'The location was not saved.',
     ),
     remove: useAction(removeLocation, 'The location was not deleted.'),

@@ -14,7 +14,7 @@ export interface EditorForm<Values extends FieldValues> {
   /** Set to true after a save or a delete, so that DiscardGuard lets the screen close. */
   isFinishedRef: RefObject<boolean>;
   /** Calls `save` if the form is valid. Does nothing once finished, while the screen animates out. */
-  submit(save: (values: Values) => Promise<void>): Promise<void>;
+  submitForm(save: (values: Values) => Promise<void>): Promise<void>;
 }
 
 /** The form state of a full-screen editor. `schema` only validates, and never transforms values. */
@@ -32,7 +32,7 @@ export function useEditorForm<Values extends FieldValues>(
   });
   const isFinishedRef = useRef(false);
 
-  async function submit(
+  async function submitForm(
     save: (values: Values) => Promise<void>,
   ): Promise<void> {
     if (!isFinishedRef.current) {
@@ -40,5 +40,5 @@ export function useEditorForm<Values extends FieldValues>(
     }
   }
 
-  return {form, isFinishedRef, submit};
+  return {form, isFinishedRef, submitForm};
 }

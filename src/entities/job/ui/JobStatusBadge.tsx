@@ -11,6 +11,6 @@ const STATUS_TONES: Record<JobStatus, Tone> = {
   cancelled: 'neutral',
 };
 
-export function StatusBadge({status}: {status: JobStatus}): ReactElement {
+export function JobStatusBadge({status}: {status: JobStatus}): ReactElement {
   return <Badge label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
 }
